@@ -28,8 +28,9 @@ class Command(BaseCommand):
 def create_database(*, recreate: bool) -> None:
     parameters = connection.get_connection_params()
     database_name = parameters["dbname"]
+    parameters["dbname"] = "postgres"
     try:
-        server = psycopg.connect(**parameters | {"dbname": "postgres"}, autocommit=True)
+        server = psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:
         address = f"{parameters.get('host', 'localhost')}:{parameters.get('port', 5432)}"
         cause = str(error).splitlines()[0].rpartition(":")[2].strip()
