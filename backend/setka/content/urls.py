@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from setka.content import views
+
+urlpatterns = [
+    path("news", views.NewsListView.as_view()),
+    path("news/<uuid:pk>", views.NewsDetailView.as_view()),
+    path("materials", views.MaterialListView.as_view()),
+    path("materials/<uuid:pk>", views.MaterialDetailView.as_view()),
+]
