@@ -53,6 +53,8 @@ class Pass(UUIDModel):
     refund_session_price = models.PositiveIntegerField(_("standard single-visit price"))
     sessions_total = models.PositiveSmallIntegerField(_("sessions in total"))
     sessions_remaining = models.PositiveSmallIntegerField(_("sessions left"))
+    # Sessions that an imported pass had used before the import. They have no bookings.
+    imported_sessions_used = models.PositiveSmallIntegerField(_("sessions used before import"), default=0)
     valid_from = models.DateField(_("valid from"))
     valid_until = models.DateField(_("valid until"))
     status = models.CharField(_("status"), max_length=20, choices=PassStatus, default=PassStatus.PENDING_PAYMENT)

@@ -34,6 +34,10 @@ class Migration(migrations.Migration):
                 ("refund_session_price", models.PositiveIntegerField(verbose_name="standard single-visit price")),
                 ("sessions_total", models.PositiveSmallIntegerField(verbose_name="sessions in total")),
                 ("sessions_remaining", models.PositiveSmallIntegerField(verbose_name="sessions left")),
+                (
+                    "imported_sessions_used",
+                    models.PositiveSmallIntegerField(default=0, verbose_name="sessions used before import"),
+                ),
                 ("valid_from", models.DateField(verbose_name="valid from")),
                 ("valid_until", models.DateField(verbose_name="valid until")),
                 (
