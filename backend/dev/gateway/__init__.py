@@ -1,0 +1,1 @@
+"""A fake of the school's hosted payment page. It implements the protocol in docs/payments.md."""
