@@ -179,7 +179,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "BookingStatus": "setka.bookings.models.BookingStatus",
+        "DevicePlatform": "setka.notifications.models.DevicePlatform",
+        "MaterialKind": "setka.content.models.MaterialKind",
         "NotificationKind": "setka.notifications.models.NotificationKind",
+        "NotificationTargetType": "setka.notifications.models.TargetType",
         "OrderKind": "setka.billing.models.OrderKind",
         "OrderStatus": "setka.billing.models.OrderStatus",
         "PassStatus": "setka.passes.models.PassStatus",

@@ -1,8 +1,10 @@
 from django.db import models
 from django.utils import timezone
 
-from setka.accounts.models import Member
+from setka.accounts.models import Member, TokenGrant
 from setka.core.models import UUIDModel
+
+DEVICE_TOKEN_MAX_LENGTH = 1024
 
 
 class NotificationKind(models.TextChoices):
@@ -27,7 +29,7 @@ class TargetType(models.TextChoices):
 
 
 class Notification(UUIDModel):
-    member = models.ForeignKey(Member, on_delete=models.CASCADE, related_name="notifications")
+    member = models.ForeignKey(Member, on_delete=models.CASCADE, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=40, choices=NotificationKind)
     target_type = models.CharField(max_length=10, choices=TargetType)
     target_id = models.UUIDField()
@@ -35,3 +37,43 @@ class Notification(UUIDModel):
     context = models.JSONField(default=dict)
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [models.Index(name="notification_member_created_at", fields=["member", "created_at"])]
+
+
+class DevicePlatform(models.TextChoices):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class Device(UUIDModel):
+    """The push token of one sign-in. Revoking the grant deletes it."""
+
+    grant = models.OneToOneField(TokenGrant, on_delete=models.CASCADE, related_name="device")
+    token = models.CharField(max_length=DEVICE_TOKEN_MAX_LENGTH, unique=True)
+    platform = models.CharField(max_length=10, choices=DevicePlatform)
+    notify_news = models.BooleanField()
+
+
+class DeliveryChannel(models.TextChoices):
+    SOCKET = "socket"
+    EMAIL = "email"
+    APNS = "apns"
+    FCM = "fcm"
+
+
+class Delivery(UUIDModel):
+    """A pending transmission of a notification over one channel. The row is deleted once it is sent or abandoned."""
+
+    notification = models.ForeignKey(Notification, on_delete=models.CASCADE, related_name="deliveries")
+    channel = models.CharField(max_length=10, choices=DeliveryChannel)
+    # Not a foreign key: a concurrent sign-out must not fail the transaction that creates the notification.
+    device_id = models.UUIDField(null=True)
+    # Bulk deliveries are sent last, so that news does not delay a cancellation.
+    is_bulk = models.BooleanField(default=False)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    next_attempt_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(name="delivery_queue_order", fields=["channel", "is_bulk", "next_attempt_at"])]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from setka.notifications import views
+
+urlpatterns = [
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/read", views.NotificationReadView.as_view()),
+    path("me/device", views.DeviceView.as_view()),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from setka.privacy import views
+
+urlpatterns = [path("me/deletion", views.DeletionView.as_view())]
