@@ -21,6 +21,8 @@ def parse_json_object(body: bytes) -> dict[str, Any]:
     """Parse a JSON object and convert its camelCase keys to snake_case."""
     try:
         document = json.loads(body)
+        # json.loads accepts NaN and unpaired surrogates, which fail when a response quotes them.
+        json.dumps(document, allow_nan=False, ensure_ascii=False).encode()
     except (ValueError, RecursionError) as error:
         raise MalformedBodyError from error
     if not isinstance(document, dict):
