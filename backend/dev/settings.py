@@ -7,7 +7,7 @@ DEBUG = True
 ALLOWED_HOSTS = [*ALLOWED_HOSTS, "localhost", "127.0.0.1"]
 ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev", "dev.gateway"]
-MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE, "dev.faults.middleware.FaultMiddleware"]
 
 SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
