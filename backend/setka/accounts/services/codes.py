@@ -29,7 +29,8 @@ def request_code(*, email: str, purpose: CodePurpose, language: str) -> None:
         return
 
     with transaction.atomic():
-        lock_member(member.id)
+        if not lock_member(member.id).is_active:
+            return
         member.verification_codes.filter(purpose=purpose).delete()
         verification_code = member.verification_codes.create(
             purpose=purpose, language=language, expires_at=timezone.now() + CODE_LIFETIME

@@ -18,9 +18,9 @@ def authenticate_member(*, email: str, password: str) -> TokenPair:
         raise InvalidCredentialsError
 
     with transaction.atomic():
-        lock_member(member.id)
-        # A reset that committed while the hash was being checked must not leave this sign-in valid.
-        if not User.objects.filter(id=user.id, password=user.password).exists():
+        member = lock_member(member.id)
+        # A deactivation or reset that committed while the hash was being checked must not leave this sign-in valid.
+        if not member.is_active or not User.objects.filter(id=user.id, password=user.password).exists():
             raise InvalidCredentialsError
         return issue_tokens(user)
 

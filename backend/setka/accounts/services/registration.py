@@ -15,11 +15,14 @@ def register_account(
     *, email: str, password: str, name: str, phone: str, language: str, code: str | None = None
 ) -> TokenPair:
     """Create an account. If the school has a member with `email`, link it once `code` proves the address."""
+    # The member is read before the user. Otherwise a registration that commits between the two reads would look
+    # like a member without an account.
+    known_member = find_active_member(email)
     if User.objects.filter(email=email).exists():
         raise EmailTakenError
 
     password_hash = make_password(password)
-    if find_active_member(email) is None:
+    if known_member is None:
         return _create_account(Member(email=email), password_hash, name=name, phone=phone, language=language)
 
     if code is None:

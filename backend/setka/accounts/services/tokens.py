@@ -38,8 +38,9 @@ def refresh_tokens(*, refresh_token: str) -> TokenPair:
 
 def get_token_user(token: Token) -> User:
     """Return the user, with the member loaded, unless the token's grant has been revoked."""
+    member_users = User.objects.filter(is_active=True, member__isnull=False).select_related("member")
     try:
-        return User.objects.select_related("member").get(token_grants=token[GRANT_CLAIM], is_active=True)
+        return member_users.get(token_grants=token[GRANT_CLAIM])
     except User.DoesNotExist as error:
         raise NotAuthenticatedError from error
 
