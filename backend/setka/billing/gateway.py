@@ -41,6 +41,9 @@ class Payment:
     currency: str
     payment_url: str
 
+    def matches_order(self, order: Order) -> bool:
+        return (self.amount, self.currency) == (order.amount, CURRENCY)
+
 
 class PaymentSerializer(serializers.Serializer[Any]):
     status = serializers.ChoiceField(list(PaymentStatus))
@@ -66,7 +69,12 @@ class PaymentGateway:
             "returnUrl": settings.PAYMENT_RETURN_URL,
             "webhookUrl": f"{settings.PUBLIC_URL}/api/v1/payments/webhook",
         }
-        return Payment(**self._send_request("POST", "/payments", PaymentSerializer, body, idempotency_key=order.id))
+        payment = Payment(**self._send_request("POST", "/payments", PaymentSerializer, body, idempotency_key=order.id))
+        if not payment.matches_order(order):
+            # Reconciliation would reject this payment after the player had been charged.
+            log_amount_mismatch(order, payment)
+            raise GatewayUnavailableError
+        return payment
 
     def get_payment(self, order_id: UUID) -> Payment:
         return Payment(**self._send_request("GET", f"/payments/{order_id}", PaymentSerializer))
@@ -97,6 +105,16 @@ class PaymentGateway:
         except (httpx.HTTPError, MalformedBodyError, serializers.ValidationError) as error:
             logger.warning("Gateway request failed: method=%s path=%s error=%r", method, path, error)
             raise GatewayUnavailableError from error
+
+
+def log_amount_mismatch(order: Order, payment: Payment) -> None:
+    logger.error(
+        "payment.amount=%s payment.currency=%r differs from order.amount=%s of order.id=%s",
+        payment.amount,
+        payment.currency,
+        order.amount,
+        order.id,
+    )
 
 
 def _build_receipt(order: Order, amount: int) -> dict[str, str | int]:

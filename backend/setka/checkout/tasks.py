@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from setka.billing.errors import GatewayUnavailableError
-from setka.billing.models import Order, OrderStatus
+from setka.billing.selectors import list_orders_to_reconcile
 from setka.checkout.errors import AmountMismatchError
 from setka.checkout.services.reconciliation import reconcile_order
 
@@ -19,5 +19,5 @@ def reconcile_pending_order(order_id: UUID) -> None:
 
 @shared_task
 def reconcile_pending_orders() -> None:
-    for order in Order.objects.filter(status=OrderStatus.PENDING).order_by("-created_at"):
+    for order in list_orders_to_reconcile():
         reconcile_pending_order.delay(order.id)

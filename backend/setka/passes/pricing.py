@@ -10,7 +10,8 @@ def calculate_refund(member_pass: Pass) -> int:
 
 
 def calculate_price_per_session(product: PassProduct) -> int:
-    return round(product.price / product.sessions_total)
+    """Round half up to a whole kopeck."""
+    return (product.price + product.sessions_total // 2) // product.sessions_total
 
 
 def calculate_saving(product: PassProduct, *, single_visit_price: int) -> int:

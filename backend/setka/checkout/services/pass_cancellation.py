@@ -28,7 +28,8 @@ class RefundPreview:
 def preview_refund(member_pass: Pass) -> RefundPreview:
     """An exhausted pass with future bookings has a preview too: cancelling them makes it active again."""
     future_bookings = list(list_future_bookings(member_pass.member_id).filter(member_pass=member_pass))
-    if member_pass.current_status != PassStatus.ACTIVE and not future_bookings:
+    status = member_pass.current_status
+    if status != PassStatus.ACTIVE and not (status == PassStatus.EXHAUSTED and future_bookings):
         raise PassNotActiveError
     return RefundPreview(
         price_paid=member_pass.price_paid,

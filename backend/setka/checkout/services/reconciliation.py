@@ -5,15 +5,14 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from setka.billing.gateway import Payment, PaymentStatus, payment_gateway
-from setka.billing.models import Order, PaymentMethod
+from setka.billing.gateway import Payment, PaymentStatus, log_amount_mismatch, payment_gateway
+from setka.billing.models import Order, OrderKind, OrderStatus, PaymentMethod
 from setka.billing.services.payments import mark_order_failed, mark_order_paid
 from setka.billing.services.refunds import create_refund
 from setka.bookings.services.reservations import create_single_visit_booking, release_locked_reservation
 from setka.checkout.errors import AmountMismatchError
 from setka.checkout.locking import lock_order
 from setka.core.errors import ApplicationError
-from setka.core.money import CURRENCY
 from setka.notifications.models import NotificationKind
 from setka.passes.services.lifecycle import activate_pass, refund_pass
 from setka.schedule.models import TrainingSession
@@ -31,19 +30,13 @@ def reconcile_order(*, order_id: UUID) -> None:
     if payment.status == PaymentStatus.PAID:
         _validate_amount(order, payment)
         _apply_payment(order)
-    elif payment.status in (PaymentStatus.DECLINED, PaymentStatus.EXPIRED):
+    elif payment.status in (PaymentStatus.DECLINED, PaymentStatus.EXPIRED) and order.status == OrderStatus.PENDING:
         _apply_failure(order)
 
 
 def _validate_amount(order: Order, payment: Payment) -> None:
-    if (payment.amount, payment.currency) != (order.amount, CURRENCY):
-        logger.error(
-            "payment.amount=%s payment.currency=%r differs from order.amount=%s of order.id=%s",
-            payment.amount,
-            payment.currency,
-            order.amount,
-            order.id,
-        )
+    if not payment.matches_order(order):
+        log_amount_mismatch(order, payment)
         raise AmountMismatchError
 
 
@@ -54,9 +47,16 @@ def _apply_payment(order: Order) -> None:
         return
 
     mark_order_paid(order, paid_at=timezone.now())
-    if session is not None:
+    if order.kind == OrderKind.PASS:
+        _activate_or_refund_pass(order)
+    elif session is None:
+        _refund_unfulfilled_order(order)
+    else:
         _book_or_refund_single_visit(order, session)
-    elif order.member.is_active:
+
+
+def _activate_or_refund_pass(order: Order) -> None:
+    if order.member.is_active:
         activate_pass(order.member_pass)
     else:
         refund_pass(order.member_pass)
@@ -68,7 +68,11 @@ def _book_or_refund_single_visit(order: Order, session: TrainingSession) -> None
     except ApplicationError as error:
         logger.info("Refunding order.id=%s: booking refused with code=%s", order.id, error.code)
         release_locked_reservation(order_id=order.id, session=session)
-        create_refund(order=order, amount=order.amount, notification_kind=NotificationKind.UNFULFILLED_ORDER_REFUND)
+        _refund_unfulfilled_order(order)
+
+
+def _refund_unfulfilled_order(order: Order) -> None:
+    create_refund(order=order, amount=order.amount, notification_kind=NotificationKind.UNFULFILLED_ORDER_REFUND)
 
 
 @transaction.atomic
