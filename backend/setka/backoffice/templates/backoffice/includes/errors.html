@@ -1,0 +1,5 @@
+{% if errors %}
+  <div class="notice tone-danger" role="alert">
+    {% for error in errors %}<p>{{ error }}</p>{% endfor %}
+  </div>
+{% endif %}

@@ -1,0 +1,1 @@
+{# Disables Unfold's command palette, which lists Django app labels. #}
