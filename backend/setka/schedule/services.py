@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from setka.core.after_commit import PUBLIC_GROUP, publish_event
@@ -29,7 +29,7 @@ class SessionDetails:
 def create_session(details: SessionDetails) -> TrainingSession:
     session = TrainingSession()
     apply_session_details(session, details)
-    save_session(session)
+    save_session_details(session)
     return session
 
 
@@ -39,6 +39,16 @@ def apply_session_details(session: TrainingSession, details: SessionDetails) -> 
         setattr(session, field_name, value)
     session.cancellation_deadline = details.starts_at - get_school().cancellation_notice
     session.full_clean()
+
+
+def save_session_details(session: TrainingSession) -> None:
+    """Save after apply_session_details. Raises ValidationError for a clash that has committed since that call."""
+    try:
+        with transaction.atomic():
+            save_session(session)
+    except IntegrityError:
+        session.validate_constraints()
+        raise
 
 
 def save_session(session: TrainingSession) -> None:

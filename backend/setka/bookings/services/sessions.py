@@ -18,7 +18,7 @@ from setka.passes.models import Pass
 from setka.passes.services.lifecycle import extend_pass
 from setka.schedule.locking import lock_session
 from setka.schedule.models import SessionStatus, TrainingSession
-from setka.schedule.services import SessionDetails, apply_session_details, save_session
+from setka.schedule.services import SessionDetails, apply_session_details, save_session, save_session_details
 
 PASS_EXTENSION_AFTER_CANCELLATION = timedelta(days=7)
 
@@ -66,7 +66,7 @@ def update_session(*, session_id: UUID, details: SessionDetails) -> TrainingSess
             create_session_notification(member_id=member_id, session=session, kind=NotificationKind.SESSION_CHANGED)
     if is_relocated or is_enlarged:
         offer_capacity_to_waitlist(session)
-    save_session(session)
+    save_session_details(session)
     return session
 
 
