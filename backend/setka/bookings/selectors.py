@@ -6,8 +6,8 @@ from django.db.models import Count, F, Q, QuerySet
 from django.utils import timezone
 
 from setka.bookings.errors import BookingNotFoundError
-from setka.bookings.models import LIVE_STATUSES, Booking, WaitlistEntry
-from setka.core.policies import BOOKING_CUTOFF_MINUTES
+from setka.bookings.models import LIVE_STATUSES, Booking, Reservation, WaitlistEntry
+from setka.core.policies import BOOKING_CUTOFF_MINUTES, WAITLIST_AUTO_BOOKING_HOURS
 from setka.schedule.models import TrainingSession
 
 
@@ -19,6 +19,11 @@ class BookingPeriod(models.TextChoices):
 def get_booking_cutoff() -> datetime:
     """Booking is closed for a session that starts at or before the returned time."""
     return timezone.now() + timedelta(minutes=BOOKING_CUTOFF_MINUTES)
+
+
+def is_auto_booking_open(session: TrainingSession) -> bool:
+    """Return whether capacity released now is booked for a waiting member, rather than announced."""
+    return session.starts_at - timezone.now() >= timedelta(hours=WAITLIST_AUTO_BOOKING_HOURS)
 
 
 def get_member_booking(*, member_id: UUID, booking_id: UUID) -> Booking:
@@ -54,6 +59,11 @@ def list_member_bookings(
     if period == BookingPeriod.PAST:
         bookings = bookings.filter(session__ends_at__lte=timezone.now())
     return bookings.annotate(starts_at=F("session__starts_at"))
+
+
+def list_live_reservations(member_id: UUID) -> QuerySet[Reservation]:
+    """Omit the expired reservations that the periodic task has not released yet."""
+    return Reservation.objects.filter(member_id=member_id, expires_at__gt=timezone.now())
 
 
 def list_session_member_ids(session: TrainingSession) -> set[UUID]:

@@ -4,15 +4,21 @@ from setka.accounts.models import Member
 from setka.accounts.validators import validate_member_active
 from setka.bookings import errors
 from setka.bookings.models import Booking
-from setka.bookings.selectors import get_booking_cutoff, list_live_bookings
+from setka.bookings.selectors import (
+    get_booking_cutoff,
+    is_auto_booking_open,
+    list_live_bookings,
+    list_live_reservations,
+)
 from setka.schedule.models import SessionStatus, TrainingSession
 
 
 def validate_session_bookable(
     *, session: TrainingSession, member: Member, ignored_booking: Booking | None = None
 ) -> None:
-    validate_booking_open(session)
+    # The member is checked first, so that a retry that arrives after the cutoff still returns already_booked.
     validate_member_available(session=session, member=member, ignored_booking=ignored_booking)
+    validate_booking_open(session)
     validate_capacity_available(session=session, member=member)
 
 
@@ -49,7 +55,12 @@ def validate_member_available(
 
 def validate_capacity_available(*, session: TrainingSession, member: Member) -> None:
     """The session has remaining capacity, or the member's own reservation holds some."""
-    if session.remaining_capacity == 0 and not session.reservations.filter(member=member).exists():
+    if session.remaining_capacity > 0:
+        return
+    # An expired reservation holds capacity until a task releases it, and the waitlist has priority for that capacity.
+    has_waitlist_priority = session.waitlist_count > 0 and is_auto_booking_open(session)
+    reservations = list_live_reservations(member.id) if has_waitlist_priority else member.reservations.all()
+    if not reservations.filter(session=session).exists():
         raise errors.SessionFullError
 
 

@@ -23,8 +23,8 @@ from setka.core.requests import validate_body, validate_query
 class BookingPagination(NewestFirstPagination):
     def get_ordering(self, request: Request, queryset: QuerySet[Any], view: APIView | None) -> tuple[str, ...]:
         if request.query_params.get("period") == BookingPeriod.UPCOMING:
-            return ("starts_at", "created_at")
-        return ("-starts_at", "-created_at")
+            return ("starts_at", "created_at", "id")
+        return ("-starts_at", "-created_at", "-id")
 
 
 @extend_schema_view(get=extend_schema(parameters=[serializers.BookingFilterSerializer]))

@@ -18,7 +18,8 @@ def mark_attendance(*, member_id: UUID, booking_id: UUID, status: BookingStatus)
     booking = get_member_booking(member_id=member_id, booking_id=booking_id)
 
     validate_booking_live(booking)
-    if booking.session.starts_at > get_booking_cutoff():
+    # Clearing is always allowed, because a session can be postponed after attendance was marked.
+    if status != BookingStatus.BOOKED and booking.session.starts_at > get_booking_cutoff():
         raise AttendanceNotOpenError
 
     booking.status = status

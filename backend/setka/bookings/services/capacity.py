@@ -3,18 +3,13 @@
 The caller holds the session's lock and the member's; to release capacity, also those of the waiting members.
 """
 
-from datetime import timedelta
-
-from django.utils import timezone
-
 from setka.accounts.models import Member
 from setka.billing.services.payments import close_order
 from setka.bookings.errors import OverlappingBookingError
 from setka.bookings.models import Reservation
-from setka.bookings.selectors import get_booking_cutoff
+from setka.bookings.selectors import get_booking_cutoff, is_auto_booking_open
 from setka.bookings.services.notifications import create_session_notification
 from setka.bookings.validators import validate_member_available
-from setka.core.policies import WAITLIST_AUTO_BOOKING_HOURS
 from setka.notifications.models import NotificationKind
 from setka.passes.eligibility import select_default_pass
 from setka.passes.errors import PassNotEligibleError
@@ -42,7 +37,7 @@ def offer_capacity_to_waitlist(session: TrainingSession) -> None:
     """
     if session.starts_at <= get_booking_cutoff():
         return
-    is_auto_booking = session.starts_at - timezone.now() >= timedelta(hours=WAITLIST_AUTO_BOOKING_HOURS)
+    is_auto_booking = is_auto_booking_open(session)
 
     for entry in session.waitlist_entries.filter(member__deactivated_at=None).select_related("member"):
         if session.remaining_capacity == 0:

@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 from setka.accounts.locking import lock_member
 from setka.bookings.errors import AlreadyReservedError, SessionNotFullError
 from setka.bookings.models import WaitlistEntry
-from setka.bookings.selectors import list_waitlist_entries
+from setka.bookings.selectors import list_live_reservations, list_waitlist_entries
 from setka.bookings.services.capacity import remove_from_waitlist
 from setka.bookings.validators import validate_booking_open, validate_member_available
 from setka.passes.eligibility import select_default_pass
@@ -24,7 +24,7 @@ def join_waitlist(*, member_id: UUID, session_id: UUID) -> WaitlistEntry:
     validate_member_available(session=session, member=member)
     if session.remaining_capacity > 0:
         raise SessionNotFullError
-    if session.reservations.filter(member=member).exists():
+    if list_live_reservations(member_id).filter(session=session).exists():
         raise AlreadyReservedError
     select_default_pass(member_id=member_id, session=session)
 
