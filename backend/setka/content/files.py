@@ -24,10 +24,13 @@ def generate_file_path(instance: Model, filename: str) -> str:
 
 
 def validate_material_file(file: FieldFile) -> None:
+    try:
+        header = file.open().read(HEADER_BYTES)
+    except FileNotFoundError as error:
+        raise ValidationError(_("The stored file is missing. Upload it again."), code="file_missing") from error
     if file.size > MAX_FILE_BYTES:
         raise ValidationError(_("Choose a file of at most 100 MB."), code="file_too_large")
 
     signature = SIGNATURES_BY_EXTENSION.get(get_extension(str(file)))
-    file.seek(0)
-    if signature is None or not signature.match(file.read(HEADER_BYTES)):
+    if signature is None or not signature.match(header):
         raise ValidationError(_("Choose an MP4 video or a PDF document."), code="unsupported_file_type")
