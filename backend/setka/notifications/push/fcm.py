@@ -1,6 +1,7 @@
 """The client of the Firebase Cloud Messaging HTTP v1 API."""
 
 import json
+from collections.abc import Callable
 from datetime import timedelta
 from functools import cache, partial
 from http import HTTPStatus
@@ -36,7 +37,8 @@ class FcmSender:
 
     def _get_access_token(self) -> str:
         if not self.credentials.valid:
-            self.credentials.refresh(partial(self.auth_transport, timeout=TIMEOUT_SECONDS))
+            refresh_credentials: Callable[..., None] = self.credentials.refresh
+            refresh_credentials(partial(self.auth_transport, timeout=TIMEOUT_SECONDS))
         return str(self.credentials.token)
 
 
@@ -81,5 +83,6 @@ def _parse_error_codes(response: httpx.Response) -> list[str]:
 
 @cache
 def get_fcm_sender() -> FcmSender:
-    credentials = Credentials.from_service_account_file(settings.FCM_SERVICE_ACCOUNT_FILE, scopes=[OAUTH_SCOPE])
+    load_credentials: Callable[..., Credentials] = Credentials.from_service_account_file
+    credentials = load_credentials(settings.FCM_SERVICE_ACCOUNT_FILE, scopes=[OAUTH_SCOPE])
     return FcmSender(client=httpx.Client(), credentials=credentials, auth_transport=AuthTransport())
