@@ -19,7 +19,7 @@ def erase_personal_data(member_id: UUID) -> None:
     if member.anonymized_at is not None:
         return
 
-    _erase_admin_history(member)
+    _delete_admin_history(member)
     PassAdjustment.objects.filter(member_pass__member=member).update(reason=ERASED_TEXT)
     member.notifications.all().delete()
     member.verification_codes.all().delete()
@@ -29,8 +29,7 @@ def erase_personal_data(member_id: UUID) -> None:
     )
 
 
-def _erase_admin_history(member: Member) -> None:
-    """Keep which staff account acted and when, and erase the text."""
+def _delete_admin_history(member: Member) -> None:
     querysets = [
         Member.objects.filter(id=member.id),
         User.objects.filter(member=member),
@@ -41,4 +40,4 @@ def _erase_admin_history(member: Member) -> None:
         member.transactions.all(),
     ]
     object_ids = [str(object_id) for queryset in querysets for object_id in queryset.values_list("id", flat=True)]
-    LogEntry.objects.filter(object_id__in=object_ids).update(object_repr=ERASED_TEXT, change_message="")
+    LogEntry.objects.filter(object_id__in=object_ids).delete()

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from smtplib import SMTPException
 
 from django.db.models import Q, QuerySet, Sum
 from django.utils import timezone, translation
@@ -31,7 +32,8 @@ def send_deletion_email(member: Member) -> None:
         send_email(recipient=member.email, subject=subject, body=body)
     except MAIL_ERRORS as error:
         if member.deactivated_at and timezone.now() < member.deactivated_at + EMAIL_RETRY_PERIOD:
-            raise
+            # The text of an SMTP error can contain the recipient, which must stay out of the log.
+            raise SMTPException(type(error).__name__) from None
         logger.error("Abandoned the deletion e-mail of member.id=%s: %s", member.id, type(error).__name__)
     else:
         DeletionEmail.objects.get_or_create(member=member)
@@ -57,7 +59,7 @@ def _build_body(member: Member) -> str:
         text = gettext("A refund of %(amount)s is waiting at the school’s desk. Show this e-mail to collect it.")
         paragraphs.append(text % {"amount": format_price(desk_amount)})
     text = gettext("Your reference: %(reference)s. Keep it: the school can find your payments only by this reference.")
-    paragraphs.append(text % {"reference": member.id.hex[:REFERENCE_LENGTH]})
+    paragraphs.append(text % {"reference": member.id.hex[:REFERENCE_LENGTH].upper()})
     return "\n\n".join(paragraphs)
 
 

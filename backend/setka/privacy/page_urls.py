@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from setka.privacy.page_views import DeletionPageView
+
+urlpatterns = [path("delete-account", DeletionPageView.as_view(), name="delete-account")]
