@@ -44,10 +44,14 @@ def debit_pass(member_pass: Pass) -> None:
 def credit_pass(member_pass: Pass) -> None:
     """Return one session. A cancelled pass cannot use it, so the amount withheld for it is refunded."""
     previous_refund = calculate_refund(member_pass)
+    was_exhausted = member_pass.status == PassStatus.EXHAUSTED
     member_pass.sessions_remaining += 1
     save_paid_pass(member_pass)
     if member_pass.status == PassStatus.CANCELLED:
         create_refund(order=member_pass.order, amount=calculate_refund(member_pass) - previous_refund)
+    elif was_exhausted and member_pass.member.anonymized_at is not None:
+        # The deletion did not refund this pass, and nobody is left to use the session.
+        refund_pass(member_pass)
 
 
 def extend_pass(member_pass: Pass, *, min_valid_until: date) -> None:

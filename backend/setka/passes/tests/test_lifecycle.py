@@ -56,6 +56,14 @@ def test_credit_to_a_cancelled_pass_refunds_what_was_withheld(sessions_remaining
     assert (Pass.objects.get().status, get_refunded_amount(member_pass.order)) == (PassStatus.CANCELLED, expected_total)
 
 
+def test_credit_to_an_exhausted_pass_of_a_deleted_member_is_refunded(now):
+    member_pass = PassFactory(price_paid=100_000, sessions_total=1, sessions_remaining=0, member__anonymized_at=now)
+
+    credit_pass(member_pass)
+
+    assert (Pass.objects.get().status, get_refunded_amount(member_pass.order)) == (PassStatus.CANCELLED, 100_000)
+
+
 def test_extension_reactivates_an_expired_pass():
     today = timezone.localdate()
 
