@@ -7,6 +7,7 @@ from setka.bookings.models import Booking, Reservation
 from setka.bookings.services.bookings import cancel_booking, create_booking
 from setka.bookings.services.rescheduling import reschedule_booking
 from setka.bookings.services.sessions import cancel_session
+from setka.bookings.services.waitlist import join_waitlist
 from setka.bookings.tasks import release_expired_reservations
 from setka.checkout.services.reconciliation import reconcile_order
 from setka.checkout.tests.flows import (
@@ -84,6 +85,16 @@ def test_payment_for_a_session_that_has_filled_gives_one_refund_and_no_overbooki
 
     assert get_order_state(expired_order) == REFUNDED_STATE
     assert (Booking.objects.get(), get_booked_count(session)) == (other_booking, 1)
+
+
+def test_waitlist_has_priority_over_a_payment_whose_reservation_has_expired(gateway, session, order, time_machine):
+    waiting_member = PassFactory().member
+    join_waitlist(member_id=waiting_member.id, session_id=session.id)
+    time_machine.shift(timedelta(minutes=15))
+
+    pay_and_reconcile(gateway, order)
+
+    assert (get_order_state(order), Booking.objects.get().member) == (REFUNDED_STATE, waiting_member)
 
 
 def test_member_is_notified_of_an_automatic_refund(member, gateway, session, expired_order):
