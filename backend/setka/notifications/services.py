@@ -1,6 +1,8 @@
+import json
+from typing import Any
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import IntegrityError, connection, transaction
 from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -18,7 +20,7 @@ from setka.notifications.models import (
     NotificationKind,
     TargetType,
 )
-from setka.notifications.selectors import list_reachable_devices
+from setka.notifications.selectors import list_configured_platforms, list_reachable_devices
 from setka.notifications.senders import NOTIFICATION_CREATED_EVENT
 from setka.notifications.tasks import deliver_news, deliver_notification
 
@@ -34,6 +36,25 @@ EMAIL_KINDS = {
     NotificationKind.DESK_REFUND,
     NotificationKind.UNFULFILLED_ORDER_REFUND,
 }
+
+# The ORM cannot express INSERT ... SELECT, and bulk_create takes several seconds for 20,000 members.
+INSERT_NEWS_SQL = """
+    WITH notification AS (
+        INSERT INTO notifications_notification (id, member_id, kind, target_type, target_id, context, created_at)
+        SELECT gen_random_uuid(), id, %(kind)s, %(target_type)s, %(target_id)s, %(context)s::jsonb, %(now)s
+        FROM accounts_member
+        WHERE user_id IS NOT NULL AND deactivated_at IS NULL
+        RETURNING id, member_id
+    )
+    INSERT INTO notifications_delivery
+        (id, notification_id, channel, device_id, is_bulk, attempt_count, next_attempt_at)
+    SELECT gen_random_uuid(), notification.id, channel.value, device.id, true, 0, %(now)s
+    FROM notification
+    JOIN accounts_member AS member ON member.id = notification.member_id
+    JOIN accounts_tokengrant AS token_grant ON token_grant.user_id = member.user_id
+    JOIN notifications_device AS device ON device.grant_id = token_grant.id AND device.notify_news
+    JOIN jsonb_each_text(%(channels)s::jsonb) AS channel ON channel.key = device.platform
+"""
 
 
 def create_notification(
@@ -58,33 +79,18 @@ def create_notification(
     return notification
 
 
-@transaction.atomic
 def create_news_notifications(*, news_id: UUID, title: str) -> None:
     """Notify every active member who has an account. Only devices with notify_news get a push."""
-    member_ids = Member.objects.filter(user__isnull=False, deactivated_at=None).values_list("id", flat=True)
-    notifications = {
-        member_id: Notification(
-            member_id=member_id,
-            kind=NotificationKind.NEWS_PUBLISHED,
-            target_type=TargetType.NEWS,
-            target_id=news_id,
-            context={"title": title},
-        )
-        for member_id in member_ids
+    parameters: dict[str, Any] = {
+        "kind": NotificationKind.NEWS_PUBLISHED.value,
+        "target_type": TargetType.NEWS.value,
+        "target_id": news_id,
+        "context": json.dumps({"title": title}),
+        "now": timezone.now(),
+        "channels": json.dumps({platform: PUSH_CHANNELS[platform] for platform in list_configured_platforms()}),
     }
-    Notification.objects.bulk_create(notifications.values())
-
-    devices = list_reachable_devices().filter(notify_news=True).values_list("id", "platform", "grant__user__member")
-    Delivery.objects.bulk_create(
-        Delivery(
-            notification_id=notifications[member_id].id,
-            channel=PUSH_CHANNELS[platform],
-            device_id=device_id,
-            is_bulk=True,
-        )
-        for device_id, platform, member_id in devices
-        if member_id in notifications
-    )
+    with connection.cursor() as cursor:
+        cursor.execute(INSERT_NEWS_SQL, parameters)
     publish_event(ALL_MEMBERS_GROUP, NOTIFICATION_CREATED_EVENT)
     enqueue_task(deliver_news, news_id)
 

@@ -214,5 +214,16 @@ def test_news_query_count_does_not_depend_on_member_count(fcm, django_assert_num
     for member in MemberFactory.create_batch(10):
         create_device(member)
 
-    with transaction.atomic(), django_assert_num_queries(6):
+    with transaction.atomic(), django_assert_num_queries(1):
         create_news_notifications(news_id=uuid4(), title="Spring cup")
+
+
+def test_news_push_is_queued_only_for_platforms_with_keys(member, fcm, settings):
+    settings.APNS_KEY_FILE = ""
+    create_device(member, "ios")
+    create_device(member, "android")
+
+    with transaction.atomic():
+        create_news_notifications(news_id=uuid4(), title="Spring cup")
+
+        assert list(Delivery.objects.values_list("channel", "is_bulk")) == [("fcm", True)]
