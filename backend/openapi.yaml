@@ -444,6 +444,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /materials:
+    get:
+      operationId: materials_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - materials
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaterialList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /materials/{id}:
+    get:
+      operationId: materials_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - materials
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Material'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -488,6 +550,235 @@ paths:
               schema:
                 $ref: '#/components/schemas/Member'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion:
+    post:
+      operationId: me_deletion_create
+      description: Sets `deletionRequestedAt`. The account works until the school
+        processes the request.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: me_deletion_destroy
+      description: Withdraws the request.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/device:
+    post:
+      operationId: me_device_create
+      description: Registers the APNs or FCM token of this sign-in. A token belongs
+        to the member who registered it last.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: me_device_destroy
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /news:
+    get:
+      operationId: news_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - news
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNewsItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /news/{id}:
+    get:
+      operationId: news_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - news
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: notifications_read_create
+      description: Marks `latestId` and every older notification as read; without
+        `latestId`, all of them.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1083,6 +1374,27 @@ components:
       - levelIds
       - name
       - photoUrl
+    DevicePlatform:
+      enum:
+      - ios
+      - android
+      type: string
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+        notifyNews:
+          type: boolean
+      required:
+      - notifyNews
+      - platform
+      - token
     EmailRequest:
       type: object
       properties:
@@ -1160,6 +1472,48 @@ components:
       required:
       - email
       - password
+    Material:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/MaterialKind'
+          readOnly: true
+        body:
+          type: string
+          nullable: true
+          readOnly: true
+        url:
+          type: string
+          format: uri
+          nullable: true
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Published
+          description: Hidden from players until this time.
+      required:
+      - body
+      - id
+      - kind
+      - publishedAt
+      - title
+      - url
+    MaterialKind:
+      enum:
+      - article
+      - video
+      - document
+      type: string
     Member:
       type: object
       properties:
@@ -1225,6 +1579,100 @@ components:
       required:
       - kind
       - refId
+    NewsItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+          title: Text
+          description: Plain text. An empty line starts a paragraph.
+        imageUrl:
+          type: string
+          format: uri
+          nullable: true
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Published
+          description: Hidden from players until this time.
+      required:
+      - body
+      - id
+      - imageUrl
+      - publishedAt
+      - title
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/NotificationKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        targetType:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTargetType'
+          readOnly: true
+        targetId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - body
+      - createdAt
+      - id
+      - kind
+      - readAt
+      - targetId
+      - targetType
+      - title
+    NotificationKind:
+      enum:
+      - session_cancelled
+      - session_changed
+      - waitlist_booked
+      - waitlist_capacity_available
+      - waitlist_skipped_no_pass
+      - waitlist_skipped_overlap
+      - card_refund
+      - desk_refund
+      - unfulfilled_order_refund
+      - news_published
+      type: string
+    NotificationTargetType:
+      enum:
+      - session
+      - order
+      - news
+      type: string
     Order:
       type: object
       properties:
@@ -1329,6 +1777,69 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Booking'
+    PaginatedMaterialList:
+      type: object
+      required:
+      - next
+      - previous
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Material'
+    PaginatedNewsItemList:
+      type: object
+      required:
+      - next
+      - previous
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsItem'
+    PaginatedNotificationList:
+      type: object
+      required:
+      - next
+      - previous
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
     PaginatedTransactionList:
       type: object
       required:
@@ -1521,6 +2032,12 @@ components:
       - card
       - desk
       type: string
+    ReadMarkerRequest:
+      type: object
+      properties:
+        latestId:
+          type: string
+          format: uuid
     RefreshTokenRequest:
       type: object
       properties:

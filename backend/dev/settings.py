@@ -17,7 +17,6 @@ ALLOWED_URL_SCHEMES = ["https", "http"]
 
 # The browser preview runs on another port, and watches the payment page's window until it closes.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
-CORS_EXPOSE_HEADERS = ["Date"]
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 
 # uvicorn serves HTTP here with a new thread for each request, so persistent connections would accumulate.

@@ -17,12 +17,15 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("--recreate", action="store_true", help="Drop the database first.")
+        parser.add_argument("--seed", action="store_true", help="Run seed_demo afterwards.")
 
-    def handle(self, *args: Any, recreate: bool, **options: Any) -> None:
+    def handle(self, *args: Any, recreate: bool, seed: bool, **options: Any) -> None:
         create_database(recreate=recreate)
         check_redis()
         call_command("migrate", verbosity=0)
         call_command("compile_translations")
+        if seed:
+            call_command("seed_demo")
 
 
 def create_database(*, recreate: bool) -> None:

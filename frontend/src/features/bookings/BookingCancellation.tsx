@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+
+import { hasErrorCode } from '../../api/errors';
+import { useSchoolClock } from '../../api/school';
+import type { Booking } from '../../api/types';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { SheetContent } from '../../components/SheetContent';
+import { SubmitButton } from '../../components/SubmitButton';
+import { showToast } from '../../components/Toast';
+import { formatDeadline } from '../../format/dates';
+import { t } from '../../i18n';
+import { isPastDeadline } from '../schedule/rules';
+import { SessionRow } from '../schedule/SessionRow';
+import { useBookingCancellation } from './api';
+import { getPaymentSource } from './descriptions';
+
+export function BookingCancellation({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactNode {
+  const { today } = useSchoolClock();
+  const cancellation = useBookingCancellation(booking.id);
+  // Fixed when the sheet opens. If the deadline passes later, the server refuses and the warning replaces the question,
+  // so a tap that was meant for a free cancellation never accepts a charge.
+  const [isLate, setIsLate] = useState(() => isPastDeadline(booking, Date.now()));
+  const source = getPaymentSource(booking);
+
+  function cancelBooking(): void {
+    cancellation.mutate(
+      { acceptCharge: isLate },
+      {
+        onSuccess({ isCharged }) {
+          onClose();
+          showToast(isCharged ? t('cancellation.doneCharged') : t(`cancellation.done.${source}`));
+        },
+        onError(error) {
+          if (hasErrorCode(error, 'late_cancellation')) {
+            setIsLate(true);
+            cancellation.reset();
+          }
+        },
+      },
+    );
+  }
+
+  const deadline = formatDeadline(booking.cancellationDeadline, today);
+  return (
+    <SheetContent
+      icon={isLate ? 'alert-triangle' : 'rotate-ccw'}
+      tone={isLate ? 'warning' : 'action'}
+      title={isLate ? t('cancellation.lateTitle') : t('cancellation.freeTitle')}
+      subtitle={isLate ? t(`cancellation.lateText.${source}`, { deadline }) : t(`cancellation.freeText.${source}`)}
+      footer={
+        <>
+          <SubmitButton
+            variant="danger"
+            label={t('cancellation.confirm')}
+            mutation={cancellation}
+            offlineMessage={t('offline.cancel')}
+            onPress={cancelBooking}
+          />
+          <Button
+            variant="neutral"
+            label={t('cancellation.keep')}
+            onPress={onClose}
+            isDisabled={cancellation.isPending}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        <SessionRow session={booking.session} />
+      </ListCard>
+    </SheetContent>
+  );
+}

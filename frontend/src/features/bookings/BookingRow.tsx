@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { Booking } from '../../api/types';
+import { SessionRow } from '../schedule/SessionRow';
+import { useOpenSession } from '../schedule/useOpenSession';
+import { describeBookingStatus, describeCharge } from './descriptions';
+import { isBookingLive } from './rules';
+
+/** A booking with its status. A cancelled one always says whether it was charged. */
+export function BookingRow({ booking, showsCharge = false }: { booking: Booking; showsCharge?: boolean }): ReactNode {
+  const openSession = useOpenSession();
+  return (
+    <SessionRow
+      session={booking.session}
+      detail={showsCharge || !isBookingLive(booking) ? describeCharge(booking) : undefined}
+      badge={describeBookingStatus(booking)}
+      onPress={openSession}
+    />
+  );
+}

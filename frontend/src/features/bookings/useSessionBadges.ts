@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import type { PillProps } from '../../components/Pill';
+import { t } from '../../i18n';
+import { useOpenOrders } from '../payments/api';
+import { useUpcomingBookings, useWaitlistEntries } from './api';
+import { describeBookingStatus, describeWaitlistEntry } from './descriptions';
+import { isBookingLive } from './rules';
+
+/** Maps a session's id to the badge of the member's booking, waitlist entry or unpaid single visit. */
+export function useSessionBadges(): ReadonlyMap<string, PillProps> {
+  const bookings = useUpcomingBookings().data;
+  const entries = useWaitlistEntries().data;
+  const orders = useOpenOrders().data;
+  return useMemo(() => {
+    const badges = new Map<string, PillProps>();
+    orders?.forEach((order) => badges.set(order.refId, { label: t('payment.unpaid'), tone: 'warning', icon: 'clock' }));
+    entries?.forEach((entry) => badges.set(entry.sessionId, describeWaitlistEntry(entry)));
+    bookings?.filter(isBookingLive).forEach((booking) => badges.set(booking.sessionId, describeBookingStatus(booking)));
+    return badges;
+  }, [bookings, entries, orders]);
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAccount } from '../../api/account';
+import { queryKeys } from '../../api/queryKeys';
+import { useDeviceSettings } from '../../services/deviceSettings';
+import { useServices } from '../../services/ServicesContext';
+import { usePushPermission } from './usePushPermission';
+
+/**
+ * Sends the push token and the news toggle to the server. The request is idempotent, so it runs as a query: again
+ * when the toggle changes, when the API is reachable again, and on returning to the foreground, as tokens can rotate.
+ */
+export function useDeviceRegistration(): void {
+  const { push } = useServices();
+  const { api, memberId } = useAccount();
+  const { permission } = usePushPermission();
+  const notifyNews = useDeviceSettings((settings) => settings.notifyNews);
+  useQuery({
+    queryKey: [...queryKeys.deviceRegistration, notifyNews],
+    async queryFn() {
+      const token = await push.getToken();
+      if (token !== null) {
+        await api.post('/me/device', { body: { token, platform: push.platform, notifyNews } });
+      }
+      return token;
+    },
+    enabled: memberId !== null && permission === 'granted',
+    staleTime: 0,
+    gcTime: 0,
+  });
+}

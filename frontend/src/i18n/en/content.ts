@@ -1,0 +1,42 @@
+export const content = {
+  more: {
+    title: 'More',
+    profileHint: 'Profile and notifications',
+    signIn: 'Sign in or register',
+    signInHint: 'To book sessions and buy passes',
+    contact: 'Contact the school',
+    call: 'Call',
+    write: 'Write an e-mail',
+    privacyPolicy: 'Privacy policy',
+  },
+  news: {
+    title: 'News',
+    latest: 'Latest news',
+    emptyTitle: 'No news yet',
+    emptyText: 'The school’s announcements will appear here.',
+  },
+  materials: {
+    title: 'Materials',
+    kind: {
+      article: 'Article',
+      video: 'Video',
+      document: 'Document',
+    },
+    documentText: 'It opens in the browser, where you can save or share it.',
+    openDocument: 'Open document',
+    openInBrowser: 'Open in browser',
+    videoFailedTitle: 'The video did not play',
+    videoFailedText: 'It may work in the browser.',
+    emptyTitle: 'No materials yet',
+    emptyText: 'Articles and videos from the coaches will appear here.',
+  },
+  coaches: {
+    title: 'Coaches',
+    coach: 'Coach',
+    about: 'About',
+    upcoming: 'Upcoming sessions',
+    noSessions: 'None in the next two weeks',
+    emptyTitle: 'No coaches yet',
+    emptyText: 'The school will introduce its team here.',
+  },
+} as const;

@@ -1,0 +1,28 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { getLanguage } from '../../i18n';
+import type { DatePickerProps } from '../types';
+
+/** Inline wheels on iOS. On Android, a dialog that opens once for each mount. */
+export function NativeDatePicker({ date, maximumDate, onChange }: DatePickerProps): ReactNode {
+  const [isClosed, setIsClosed] = useState(false);
+  if (isClosed) {
+    return null;
+  }
+  return (
+    <DateTimePicker
+      value={date}
+      maximumDate={maximumDate}
+      minimumDate={new Date(2000, 0, 1)}
+      display="spinner"
+      locale={getLanguage()}
+      onValueChange={(_event, selectedDate) => {
+        setIsClosed(Platform.OS === 'android');
+        onChange(selectedDate);
+      }}
+      onDismiss={() => setIsClosed(true)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import type { VideoPlayerProps } from '../types';
+
+export function NativeVideoPlayer({ url, title, isUrlAllowed, onError }: VideoPlayerProps): ReactNode {
+  return (
+    <WebView
+      source={{ uri: url }}
+      aria-label={title}
+      style={styles.player}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      // WebView passes an origin outside this list to the system. Listing every origin leaves the decision to the callback.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={(request) => isUrlAllowed(request.url)}
+      setSupportMultipleWindows={false}
+      onError={onError}
+      onHttpError={onError}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ player: { backgroundColor: 'transparent' } });
