@@ -201,8 +201,23 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "filters": {
+        "production": {"()": "django.utils.log.RequireDebugFalse"},
+        "debug": {"()": "django.utils.log.RequireDebugTrue"},
+    },
+    "formatters": {
+        "redacting": {"()": "setka.core.log_formatting.RedactingFormatter"},
+        "plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"},
+    },
+    "handlers": {
+        "console": {"class": "logging.StreamHandler", "formatter": "redacting", "filters": ["production"]},
+        "debug_console": {"class": "logging.StreamHandler", "formatter": "plain", "filters": ["debug"]},
+    },
+    "root": {"handlers": ["console", "debug_console"], "level": "WARNING"},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        # uvicorn's own handler would bypass the redacting formatter.
+        "uvicorn": {"handlers": [], "propagate": True},
+    },
 }
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

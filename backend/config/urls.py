@@ -1,6 +1,7 @@
 from django.urls import include, path, re_path
 
 from setka.core.error_views import handle_unknown_api_path
+from setka.core.health import report_health
 
 api_patterns = [
     path("", include("setka.schedule.urls")),
@@ -18,6 +19,7 @@ api_patterns = [
 urlpatterns = [
     path("api/v1/", include(api_patterns)),
     re_path(r"^api/", handle_unknown_api_path),
+    path("health", report_health),
     path("admin/", include("setka.backoffice.urls")),
     path("", include("setka.privacy.page_urls")),
 ]
