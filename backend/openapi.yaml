@@ -2117,14 +2117,12 @@ components:
           readOnly: true
         email:
           type: string
-          format: email
           readOnly: true
-          title: E-mail
+          description: Empty until staff set it.
         privacyPolicyUrl:
           type: string
-          format: uri
           readOnly: true
-          title: Privacy policy address
+          description: Empty until staff set it.
         cancellationDeadlineHours:
           type: integer
           readOnly: true

@@ -9,6 +9,9 @@ from setka.core.models import School
 
 
 class SchoolSerializer(serializers.ModelSerializer[School]):
+    # Plain strings in the contract, because an empty value does not match the formats "email" and "uri".
+    email = serializers.CharField(read_only=True, help_text="Empty until staff set it.")
+    privacy_policy_url = serializers.CharField(read_only=True, help_text="Empty until staff set it.")
     time_zone = serializers.CharField(read_only=True, default=lambda: settings.TIME_ZONE)
     utc_offset_minutes = serializers.SerializerMethodField()
     booking_cutoff_minutes = serializers.IntegerField(read_only=True, default=policies.BOOKING_CUTOFF_MINUTES)
