@@ -46,8 +46,8 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightColors);
-  const darkStyles = buildStyles(darkColors);
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

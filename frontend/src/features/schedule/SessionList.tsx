@@ -1,34 +1,23 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { QueryState } from '../../api/queryState';
 import { useSchoolClock } from '../../api/school';
 import type { Session } from '../../api/types';
+import { Button } from '../../components/Button';
 import type { PillProps } from '../../components/Pill';
 import { useBottomInset } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useRefreshControl } from '../../components/useRefresh';
 import { formatDayHeading } from '../../format/dates';
-import { groupItems } from '../../format/grouping';
-import { getDatePart } from '../../format/schoolTime';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { buildListItems, type ListItem } from './listItems';
 import { getSessionPhase } from './rules';
 import { SessionCard } from './SessionCard';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 100 };
-
-type ListItem =
-  | { type: 'heading'; key: string; date: string; sessionCount: number }
-  | { type: 'session'; key: string; date: string; session: Session };
-
-function buildListItems(sessions: Session[]): ListItem[] {
-  return groupItems(sessions, (session) => getDatePart(session.startsAt)).flatMap<ListItem>(({ key: date, items }) => [
-    { type: 'heading', key: date, date, sessionCount: items.length },
-    ...items.map((session) => ({ type: 'session' as const, key: session.id, date, session })),
-  ]);
-}
 
 export interface SessionListHandle {
   scrollToDate: (date: string) => void;
@@ -56,7 +45,8 @@ export function SessionList({
   const { now, today } = useSchoolClock();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const requestedDate = useRef<string>(undefined);
-  const items = useMemo(() => buildListItems(sessions), [sessions]);
+  const [areFinishedShown, setAreFinishedShown] = useState(false);
+  const items = useMemo(() => buildListItems(sessions, now, { areFinishedShown }), [sessions, now, areFinishedShown]);
 
   useImperativeHandle(ref, () => ({
     scrollToDate(date) {
@@ -74,29 +64,44 @@ export function SessionList({
     }
   }
 
+  function renderItem(item: ListItem): ReactNode {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <SectionHeading
+            title={formatDayHeading(item.date, today)}
+            detail={t('common.sessions', { count: item.sessionCount })}
+          />
+        );
+      case 'collapsed':
+        return (
+          <Button
+            variant="neutral"
+            isCompact
+            icon="chevron-down"
+            label={t('schedule.showFinished', { count: item.sessionCount })}
+            onPress={() => setAreFinishedShown(true)}
+          />
+        );
+      case 'session':
+        return (
+          <SessionCard
+            session={item.session}
+            phase={getSessionPhase(item.session, now)}
+            badge={badgesBySessionId?.get(item.key)}
+            onPress={onSelectSession}
+          />
+        );
+    }
+  }
+
   return (
     <FlashList
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          {item.type === 'heading' ? (
-            <SectionHeading
-              title={formatDayHeading(item.date, today)}
-              detail={t('common.sessions', { count: item.sessionCount })}
-            />
-          ) : (
-            <SessionCard
-              session={item.session}
-              phase={getSessionPhase(item.session, now)}
-              badge={badgesBySessionId?.get(item.key)}
-              onPress={onSelectSession}
-            />
-          )}
-        </View>
-      )}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={reportVisibleDate}

@@ -13,6 +13,8 @@ export const schedule = {
     clearFilters: 'Clear filters',
     apply_one: 'Apply · {{count}} session',
     apply_other: 'Apply · {{count}} sessions',
+    showFinished_one: 'Show {{count}} finished session',
+    showFinished_other: 'Show {{count}} finished sessions',
     noMatchesTitle: 'No sessions match these filters',
     noMatchesText: 'Try another level or hall.',
     emptyTitle: 'No sessions yet',
