@@ -4,7 +4,6 @@ from datetime import timedelta
 
 from django.templatetags.static import static
 from django.utils.functional import lazy
-from django.utils.translation import gettext_lazy
 
 _static_lazy = lazy(static, str)
 
@@ -29,7 +28,7 @@ AXES_RESET_COOL_OFF_ON_FAILURE_DURING_LOCKOUT = False
 AXES_ONLY_ADMIN_SITE = True
 AXES_ENABLE_ADMIN = False
 AXES_DISABLE_ACCESS_LOG = True
-AXES_CLIENT_IP_CALLABLE = "setka.core.rate_limits.get_client_address"
+AXES_CLIENT_IP_CALLABLE = "setka.backoffice.sign_in.find_client_address"
 AXES_LOCKOUT_CALLABLE = "setka.backoffice.sign_in.render_lockout"
 AXES_USERNAME_CALLABLE = "setka.backoffice.sign_in.hash_username"
 AXES_USERNAME_FORM_FIELD = "username"
@@ -39,7 +38,6 @@ AXES_SENSITIVE_PARAMETERS = ["username", "ip_address", "next"]
 UNFOLD = {
     "SITE_TITLE": "Setka",
     "SITE_HEADER": "Setka",
-    "SITE_SUBHEADER": gettext_lazy("Back office"),
     "SITE_URL": None,
     "SITE_ICON": _static_lazy("backoffice/logo.svg"),
     "SITE_FAVICONS": [{"rel": "icon", "type": "image/svg+xml", "href": _static_lazy("backoffice/logo.svg")}],
@@ -50,7 +48,8 @@ UNFOLD = {
     "LOGIN": {"form": "setka.backoffice.forms.staff.SignInForm"},
     "SIDEBAR": {"navigation": "setka.backoffice.navigation.build_sidebar"},
     "STYLES": [
-        _static_lazy(f"backoffice/{name}.css") for name in ("theme", "layout", "components", "forms", "timetable")
+        _static_lazy(f"backoffice/{name}.css")
+        for name in ("theme", "layout", "components", "cards", "forms", "timetable")
     ],
     "SCRIPTS": [_static_lazy("backoffice/forms.js")],
     "COLORS": {

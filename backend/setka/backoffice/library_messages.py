@@ -3,24 +3,18 @@
 from django.utils.translation import gettext_lazy as _
 
 UNFOLD_MESSAGES = [
-    _("Apply Filters"),
     _("Cancel"),
     _("Choose file to upload"),
     _("Click to cancel"),
     _("Click to download"),
-    _("Dark"),
     _("False"),
     _("Filters"),
     _("Image preview"),
-    _("Light"),
-    _("Reset filters"),
     _("Run"),
     _("Select action"),
     _("Select all rows"),
     _("Select record"),
     _("Select value"),
-    _("System"),
-    _("Toggle password visibility"),
     _("True"),
     _("Type to search"),
 ]

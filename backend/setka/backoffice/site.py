@@ -15,8 +15,11 @@ class BackofficeSite(UnfoldAdminSite):
     login_template = "backoffice/sign_in.html"
 
     def each_context(self, request: HttpRequest) -> dict[str, Any]:
-        # The sidebar is navy in both themes.
-        return super().each_context(request) | {"element_classes": {"navigation": "dark"}}
+        return super().each_context(request) | {
+            "site_subheader": _("Back office"),
+            # The sidebar is navy in both themes.
+            "element_classes": {"navigation": "dark"},
+        }
 
     def admin_view(self, view: Callable[..., HttpResponseBase], cacheable: bool = False) -> Any:
         """Render 403 and 404 responses inside the site's layout."""

@@ -8,12 +8,13 @@ from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.utils.text import capfirst
 from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrOrPromise
 from unfold.admin import ModelAdmin
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from setka.accounts.models import Member
 from setka.backoffice.error_handling import convert_service_errors
-from setka.backoffice.forms.fields import RoublesField
+from setka.backoffice.forms.fields import CalendarDateTimeField, RoublesField
 from setka.backoffice.navigation import Link
 from setka.backoffice.search import search_members
 
@@ -33,15 +34,27 @@ class EditableAdmin(ListAdmin):
     """For models without counters or statuses, which Django's change form may save directly."""
 
     change_form_template = "backoffice/change_form.html"
+    delete_confirmation_template = "backoffice/delete_confirmation.html"
     price_fields: list[str] = []
     warn_unsaved_form = True
 
     def formfield_for_dbfield(self, db_field: "models.Field[Any, Any]", request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name in self.price_fields:
-            return RoublesField(label=capfirst(db_field.verbose_name), help_text=kwargs.get("help_text", ""))
+            return RoublesField(label=capfirst(db_field.verbose_name))
+        if isinstance(db_field, models.DateTimeField):
+            return db_field.formfield(form_class=CalendarDateTimeField, show_hidden_initial=False)
         if isinstance(db_field, models.ManyToManyField):
             return db_field.formfield(widget=UnfoldAdminCheckboxSelectMultipleWidget)
+        if isinstance(db_field, models.URLField):
+            kwargs["assume_scheme"] = "https"
         return super().formfield_for_dbfield(db_field, request, **kwargs)
+
+    def message_user(
+        self, request: HttpRequest, message: StrOrPromise, level: int | str = messages.INFO, *args: Any, **kwargs: Any
+    ) -> None:
+        """Replace Django's success messages, whose Russian text ignores the grammatical gender of the model's name."""
+        text = _("The changes are saved.") if level == messages.SUCCESS else message
+        super().message_user(request, text, level, *args, **kwargs)
 
     def changeform_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
         """If saving fails after validation, run the view again with a form that reports the failure."""

@@ -45,7 +45,7 @@ def build_date_column(field_name: str, label: StrOrPromise) -> Callable[[Any], s
     def render_date_column(instance: Any) -> str:
         value = getattr(instance, field_name)
         if isinstance(value, datetime):
-            return date_format(timezone.localtime(value), "j E Y, H:i")
-        return date_format(value, "j E Y")
+            return date_format(timezone.localtime(value), "d.m.Y\N{NO-BREAK SPACE}H:i")
+        return date_format(value, "d.m.Y")
 
     return render_date_column

@@ -25,7 +25,7 @@ class NewsItemAdmin(EditableAdmin):
     search_fields = ["title"]
     fields = ["title", "body", "image", "published_at"]
 
-    def save_model(self, request: HttpRequest, obj: NewsItem, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         # A full save could reset the announced_at that a concurrent task has just set.
         obj.save(update_fields=form.changed_data if change else None)
 

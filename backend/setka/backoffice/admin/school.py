@@ -27,6 +27,7 @@ class SchoolAdmin(EditableAdmin):
             },
         ),
     ]
+    compressed_fields = False
     price_fields = ["refund_session_price"]
 
     def has_add_permission(self, request: HttpRequest) -> bool:
@@ -38,7 +39,7 @@ class SchoolAdmin(EditableAdmin):
     def changelist_view(self, request: HttpRequest, extra_context: dict[str, Any] | None = None) -> Any:
         return redirect("admin:core_school_change", get_school().id)
 
-    def save_model(self, request: HttpRequest, obj: School, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)
         if "cancellation_deadline_hours" in form.changed_data:
             recalculate_cancellation_deadlines()

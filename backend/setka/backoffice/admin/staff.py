@@ -29,7 +29,7 @@ class StaffAccountAdmin(EditableAdmin):
         """Adjustments and the activity log refer to the account, so it is deactivated instead."""
         return False
 
-    def save_model(self, request: HttpRequest, obj: StaffAccount, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         obj.is_staff = True
         obj.is_superuser = form.cleaned_data["role"] == Role.ADMINISTRATOR
         if obj == request.user and not (obj.is_superuser and obj.is_active):

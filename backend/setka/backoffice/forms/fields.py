@@ -1,9 +1,10 @@
+from datetime import datetime
 from typing import Any
 
 from django import forms
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.utils.translation import gettext_lazy as _
-from unfold.widgets import UnfoldAdminTextInputWidget
+from unfold.widgets import INPUT_CLASSES, UnfoldAdminTextInputWidget
 
 from setka.accounts.normalization import normalize_email
 from setka.backoffice.roubles import format_roubles, parse_roubles
@@ -30,6 +31,14 @@ class RoublesField(forms.Field):
 class CalendarDateField(forms.DateField):
     widget = forms.DateInput({"type": "date"}, format="%Y-%m-%d")
     default_validators = [MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]
+
+
+class CalendarDateTimeField(forms.DateTimeField):
+    widget = forms.DateTimeInput({"type": "datetime-local", "class": " ".join(INPUT_CLASSES)}, format="%Y-%m-%dT%H:%M")
+
+    def validate(self, value: datetime) -> None:
+        super().validate(value)
+        CalendarDateField().run_validators(value.date())
 
 
 class NormalizedEmailField(forms.EmailField):

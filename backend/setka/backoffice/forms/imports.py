@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 from django.utils.translation import gettext_lazy as _
+from unfold.widgets import UnfoldAdminFileFieldWidget
 
 from setka.backoffice.importing.files import read_table
 from setka.backoffice.importing.tables import Table, deserialize_table, serialize_table
@@ -11,7 +12,7 @@ class ImportFileForm(forms.Form):
     file = forms.FileField(
         label=_("File"),
         help_text=_("CSV or XLSX, at most 5 MB and 20,000 rows."),
-        widget=forms.FileInput({"accept": ".csv,.tsv,.txt,.xlsx"}),
+        widget=UnfoldAdminFileFieldWidget({"accept": ".csv,.tsv,.txt,.xlsx"}),
     )
     encoding = forms.ChoiceField(
         label=_("CSV encoding"),

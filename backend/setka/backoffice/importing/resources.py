@@ -9,7 +9,9 @@ from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
 from django_stubs_ext import StrOrPromise
 from import_export.fields import Field
+from import_export.instance_loaders import BaseInstanceLoader
 from import_export.resources import Resource
+from openpyxl.cell.cell import ERROR_CODES
 from tablib import Dataset
 
 from setka.accounts.normalization import normalize_name, normalize_phone
@@ -69,6 +71,7 @@ class MemberResource(Resource):
     class Meta:
         force_init_instance = True
         import_id_fields = ["email"]
+        instance_loader_class = BaseInstanceLoader
         skip_diff = True
         use_transactions = False
 
@@ -77,6 +80,10 @@ class MemberResource(Resource):
         self.records: list[MemberRecord] = []
         self.first_record_by_email: dict[str, MemberRecord] = {}
 
+    def get_import_fields(self) -> list[Field]:
+        # The inherited method recomputes the field order for every row.
+        return list(self.fields.values())
+
     def init_instance(self, row: object = None) -> SimpleNamespace:
         return SimpleNamespace(**dict.fromkeys(COLUMNS))
 
@@ -84,6 +91,8 @@ class MemberResource(Resource):
         self, field: Field, instance: SimpleNamespace, row: dict[str, Any], is_m2m: bool = False, **kwargs: Any
     ) -> None:
         key = field.attribute
+        if row.get(key) in ERROR_CODES:
+            raise ValueError(_("This cell holds a formula error."))
         if key in REQUIRED_COLUMNS and not row[key]:
             raise ValueError(_("Fill in this cell."))
         if key in REQUIRED_PASS_COLUMNS and not row.get(key) and any(map(row.get, PASS_COLUMNS)):

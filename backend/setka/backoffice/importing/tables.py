@@ -71,13 +71,14 @@ def _normalize_cell(cell: str) -> str:
 def _read_rows(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:
     column_indexes = _index_columns(headers)
     ignored_headers = [header for header in headers if header and find_column_key(header) is None]
+    column_count = max(number for number, header in enumerate(headers, start=1) if header)
     table = Table(list(column_indexes), ignored_headers, row_numbers=[], rows=[])
     for row_number, cells in numbered_rows:
         if not any(cells) or cells == headers:
             continue
         if len(table.rows) == MAX_ROW_COUNT:
             raise ValidationError(_("The file has more than 20,000 rows. Split it into several files."))
-        if any(cells[len(headers) :]):
+        if any(cells[column_count:]):
             message = _("Row %(row)d has more cells than the header. Name each column, and quote values with commas.")
             raise ValidationError(message % {"row": row_number})
         table.row_numbers.append(row_number)

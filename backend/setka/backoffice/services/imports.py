@@ -8,6 +8,7 @@ from django.utils import timezone
 from setka.accounts.models import Member
 from setka.backoffice.importing.planning import ImportPlan, list_matching_members, plan_import
 from setka.backoffice.importing.resources import MemberRecord, PassRecord
+from setka.backoffice.services.bulk_insert import copy_instances
 from setka.billing.models import (
     Order,
     OrderKind,
@@ -23,8 +24,6 @@ from setka.core.selectors import get_school
 from setka.passes.models import Pass
 from setka.passes.services.lifecycle import derive_paid_status
 
-BATCH_SIZE = 1000
-
 
 @transaction.atomic
 def import_members(records: list[MemberRecord]) -> ImportPlan:
@@ -32,19 +31,19 @@ def import_members(records: list[MemberRecord]) -> ImportPlan:
     existing_members = lock_rows(list_matching_members(records))
     plan = plan_import(records, existing_members)
 
-    new_members = Member.objects.bulk_create(
-        (Member(name=record.name, email=record.email, phone=record.phone) for record in plan.new_members.values()),
-        BATCH_SIZE,
-    )
+    new_members = [
+        Member(name=record.name, email=record.email, phone=record.phone) for record in plan.new_members.values()
+    ]
     member_ids = {member.email: member.id for member in (*existing_members, *new_members)}
     refund_session_price = get_school().refund_session_price
     passes = [
         _build_pass(_build_order(member_ids[email], record), record, refund_session_price)
         for email, record in plan.new_passes
     ]
-    orders = Order.objects.bulk_create((member_pass.order for member_pass in passes), BATCH_SIZE)
-    Transaction.objects.bulk_create(map(_build_payment, orders), BATCH_SIZE)
-    Pass.objects.bulk_create(passes, BATCH_SIZE)
+    copy_instances(Member, new_members)
+    copy_instances(Order, (member_pass.order for member_pass in passes))
+    copy_instances(Transaction, (_build_payment(member_pass.order) for member_pass in passes))
+    copy_instances(Pass, passes)
     return plan
 
 

@@ -5,7 +5,6 @@ from datetime import date, timedelta
 from enum import StrEnum
 
 from django.core.exceptions import ValidationError
-from django.db import IntegrityError
 from django.utils import timezone
 
 from setka.backoffice.selectors import list_week_dates
@@ -14,7 +13,7 @@ from setka.schedule.selectors import list_sessions
 from setka.schedule.services import SessionDetails, create_session
 
 # Each session is validated and committed separately, and the request must end before the worker timeout.
-MAX_NEW_SESSION_COUNT = 600
+MAX_NEW_SESSION_COUNT = 400
 
 
 class CopyOutcome(StrEnum):
@@ -67,7 +66,7 @@ def create_session_copies(weeks: list[WeekCopy]) -> list[TrainingSession]:
     for copy in (copy for week in weeks for copy in week.new_copies):
         try:
             sessions.append(create_session(copy.details))
-        except (ValidationError, IntegrityError):
+        except ValidationError:
             continue
     return sessions
 

@@ -7,12 +7,14 @@ from django_stubs_ext import StrOrPromise
 from setka.accounts.services.members import set_verified_email, update_profile
 from setka.backoffice.forms.members import EmailForm, NewMemberForm, ProfileForm
 from setka.backoffice.navigation import MEMBERS, Link
+from setka.backoffice.selectors import list_active_passes
 from setka.backoffice.services.members import create_member
 from setka.backoffice.views.base import AtomicActionView
 from setka.backoffice.views.objects import MemberPageView
 from setka.bookings.selectors import BookingPeriod, list_member_bookings
 from setka.passes.selectors import list_member_passes
 
+RECENT_PASS_COUNT = 3
 RECENT_ROW_COUNT = 6
 
 
@@ -26,6 +28,7 @@ class MemberView(MemberPageView):
         return [MEMBERS]
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        active_passes = list_active_passes().filter(member=self.member)
         upcoming_bookings, past_bookings = (
             list_member_bookings(member_id=self.member.id, period=period).select_related(
                 "session__hall", "session__level", "member_pass"
@@ -34,7 +37,8 @@ class MemberView(MemberPageView):
         )
         return super().get_context_data(
             member=self.member,
-            passes=list_member_passes(self.member.id)[:RECENT_ROW_COUNT],
+            active_passes=active_passes,
+            other_passes=list_member_passes(self.member.id).exclude(id__in=active_passes)[:RECENT_PASS_COUNT],
             upcoming_bookings=upcoming_bookings.order_by("session__starts_at"),
             past_bookings=past_bookings.order_by("-session__starts_at")[:RECENT_ROW_COUNT],
             transactions=self.member.transactions.select_related("order").order_by("-occurred_at")[:RECENT_ROW_COUNT],

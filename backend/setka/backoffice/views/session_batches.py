@@ -73,7 +73,7 @@ class CancelSessionsView(SessionBatchView):
     def recipient_count(self) -> int:
         return len({member_id for session in self.sessions for member_id in list_session_member_ids(session)})
 
-    def get_title(self) -> str:
+    def get_title(self) -> StrOrPromise:
         return _("Cancel session") if len(self.sessions) == 1 else _("Cancel sessions")
 
     def get_parent_url(self) -> str:

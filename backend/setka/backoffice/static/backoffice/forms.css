@@ -77,7 +77,7 @@
   gap: 8px;
 }
 
-.chips a {
+.chips > * {
   display: flex;
   align-items: center;
   min-height: 36px;
@@ -87,13 +87,14 @@
   background: var(--surface);
   color: var(--text);
   font-weight: 500;
+  cursor: pointer;
 }
 
-.chips a:hover {
+.chips > :hover {
   border-color: var(--input-border);
 }
 
-.chips a[aria-current='true'] {
+.chips > [aria-current='true'] {
   border-color: transparent;
   background: var(--selected);
   color: var(--on-selected);
@@ -121,7 +122,7 @@
   font-weight: 600;
 }
 
-.input-field :is(input:not([type='radio'], [type='checkbox']), select, textarea) {
+.input-field :is(input:not([type='radio'], [type='checkbox'], [disabled]), select, textarea) {
   width: 100%;
   max-width: none;
   min-height: 42px;
@@ -150,11 +151,9 @@
   color: var(--danger);
 }
 
-.input-field ::file-selector-button {
-  margin-right: 12px;
-  color: var(--action);
-  font-weight: 600;
-  cursor: pointer;
+.input-field :has(> label [type='file']) {
+  min-height: 42px;
+  border-color: var(--input-border);
 }
 
 .choices label {
@@ -193,7 +192,7 @@
 @media (pointer: coarse) {
   .action,
   .action.is-small,
-  .chips a {
+  .chips > * {
     min-height: 44px;
   }
 

@@ -43,6 +43,24 @@
   cursor: pointer;
 }
 
+.account-menu {
+  position: relative;
+  border-top: 1px solid var(--on-header-muted);
+}
+
+.account-menu .panel {
+  display: flex;
+  position: absolute;
+  inset: auto 12px calc(100% + 8px);
+  flex-direction: column;
+  padding-bottom: 4px;
+}
+
+.account-menu .chips {
+  gap: 4px;
+  padding: 8px;
+}
+
 .stack {
   display: flex;
   flex-direction: column;
@@ -80,9 +98,9 @@
   gap: 20px;
 }
 
-.card-grid {
+.item.card-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
   gap: 16px;
 }
 
@@ -175,8 +193,14 @@
   font-size: 13px;
 }
 
-.details > :not(:empty) ~ :not(:empty)::before {
+.details > :not(:empty):has(~ :not(:empty))::after {
   content: ' · ';
+}
+
+.details {
+  display: flex;
+  flex-wrap: wrap;
+  white-space: pre-wrap;
 }
 
 .link {
@@ -186,6 +210,18 @@
 
 .link:hover {
   text-decoration: underline;
+}
+
+@media (max-width: 600px) {
+  .page-heading a:has(+ a),
+  .page-heading a + a::before {
+    display: none;
+  }
+
+  .page-heading a {
+    flex: 1 1 44px;
+    max-width: max-content;
+  }
 }
 
 @media (min-width: 1024px) {

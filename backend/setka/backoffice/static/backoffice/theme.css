@@ -112,8 +112,19 @@
 
 #changelist .grow > :has(+ #changelist-form),
 #result_list,
-.change-form fieldset > div {
+.change-form fieldset > div:last-child {
   background-color: var(--surface);
+}
+
+#content-main .form-row :is(input, select, textarea):not([aria-invalid], :checked) {
+  border-color: var(--input-border);
+  color: var(--text);
+}
+
+.change-form fieldset h2 {
+  padding-inline: 0;
+  background: none;
+  font-size: 16px;
 }
 
 #result_list tbody th a {
@@ -127,6 +138,23 @@
 :is(a, button, summary):focus-visible {
   outline: 2px solid var(--action);
   outline-offset: 2px;
+}
+
+#changelist-actions > div {
+  --text: var(--on-header);
+  background: var(--pass-gradient);
+}
+
+/* Below this width Unfold displays each row as a card, and labels its first cell as if it were a checkbox. */
+@media (max-width: 1023px) {
+  #result_list tbody :is(td, th)::before {
+    text-transform: none;
+  }
+
+  #result_list tbody td:first-child:not(.action-checkbox)::before,
+  #result_list tbody td:empty {
+    display: none;
+  }
 }
 
 @media print {

@@ -72,13 +72,12 @@
 
 .week section {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(150px, 100%), 1fr));
+  grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 8px;
 }
 
 .week section > :is(h3, p) {
-  grid-column: 1 / -1;
   padding: 8px;
   border-radius: 12px;
   text-align: center;
@@ -120,7 +119,18 @@
 }
 
 .session-card > .pill {
-  align-self: start;
+  place-self: start;
+}
+
+@media (max-width: 1023px) {
+  .session-card {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+  }
+
+  .session-card > :last-child {
+    grid-column: 1 / -1;
+  }
 }
 
 @media (min-width: 1024px) {

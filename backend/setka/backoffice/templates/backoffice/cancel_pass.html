@@ -14,7 +14,7 @@
     <dl class="facts">
       <dt>{% translate "Price paid" %}</dt><dd>{{ preview.price_paid|format_price }}</dd>
       <dt>{% translate "Sessions used" %}: {{ preview.sessions_used }} × {{ preview.refund_session_price|format_price }}</dt>
-      <dd>−{{ preview.used_amount|format_price }}</dd>
+      <dd>{% if preview.used_amount %}−{% endif %}{{ preview.used_amount|format_price }}</dd>
       <dt class="primary">{% translate "To refund" %}</dt><dd class="heading">{{ preview.refund_amount|format_price }}</dd>
     </dl>
     {% if preview.refund_amount %}

@@ -40,21 +40,39 @@
       </div>
     </section>
 
-    <section class="panel">
-      <header>
-        <h2>{% translate "Passes" %}</h2>
-        <a class="link" href="{% url 'admin:passes_pass_changelist' %}?member={{ member.id }}">{% translate "All passes" %}</a>
-      </header>
-      {% if passes %}
-        <div class="panel-body card-grid">
-          {% for pass in passes %}{% include "backoffice/includes/pass_card.html" %}{% endfor %}
-        </div>
-      {% else %}
-        <p class="item secondary">{% translate "No passes yet" %}</p>
-      {% endif %}
-    </section>
-
     <div class="two-columns is-even">
+      <div class="stack is-loose">
+        <section class="panel">
+          <header>
+            <h2>{% translate "Passes" %}</h2>
+            <a class="link" href="{% url 'admin:passes_pass_changelist' %}?member={{ member.id }}">{% translate "All passes" %}</a>
+          </header>
+          <div class="item card-grid">
+            {% for pass in active_passes %}
+              {% include "backoffice/includes/pass_card.html" %}
+            {% empty %}
+              <p class="secondary">{% translate "No active pass" %}</p>
+            {% endfor %}
+          </div>
+          {% for pass in other_passes %}
+            <a class="item" href="{% url 'backoffice:pass' pass.id %}">
+              {% include "backoffice/includes/pass_summary.html" %}
+              {% render_status pass %}
+            </a>
+          {% endfor %}
+        </section>
+        <section class="panel">
+          <header>
+            <h2>{% translate "Transactions" %}</h2>
+            <a class="link" href="{% url 'admin:billing_transaction_changelist' %}?member={{ member.id }}">{% translate "All transactions" %}</a>
+          </header>
+          {% for transaction in transactions %}
+            {% include "backoffice/includes/transaction_row.html" %}
+          {% empty %}
+            <p class="item secondary">{% translate "No transactions yet" %}</p>
+          {% endfor %}
+        </section>
+      </div>
       <div class="stack is-loose">
         <section class="panel">
           <header><h2>{% translate "Upcoming bookings" %}</h2></header>
@@ -76,17 +94,6 @@
           {% endfor %}
         </section>
       </div>
-      <section class="panel">
-        <header>
-          <h2>{% translate "Transactions" %}</h2>
-          <a class="link" href="{% url 'admin:billing_transaction_changelist' %}?member={{ member.id }}">{% translate "All transactions" %}</a>
-        </header>
-        {% for transaction in transactions %}
-          {% include "backoffice/includes/transaction_row.html" %}
-        {% empty %}
-          <p class="item secondary">{% translate "No transactions yet" %}</p>
-        {% endfor %}
-      </section>
     </div>
 
     <div class="button-row">

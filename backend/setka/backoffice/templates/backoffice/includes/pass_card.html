@@ -6,5 +6,5 @@
     {% blocktranslate with total=pass.sessions_total %}of {{ total }} left{% endblocktranslate %}
   </span>
   <progress value="{{ pass.sessions_remaining }}" max="{{ pass.sessions_total }}" aria-hidden="true"></progress>
-  <span>{{ pass.valid_from|date:"j E" }} – {{ pass.valid_until|date:"j E Y" }}</span>
+  <span>{{ pass.valid_from|date:"j E Y" }} – {{ pass.valid_until|date:"j E Y" }}</span>
 </a>

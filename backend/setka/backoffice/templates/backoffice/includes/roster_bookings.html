@@ -23,7 +23,8 @@
         {% if user.is_superuser and not session.has_started %}
           <a class="action is-small" href="{% url 'backoffice:cancel_booking' session.id booking.id %}">{% translate "Cancel booking" %}</a>
         {% endif %}
-        {% if is_booking_closed %}
+        {# A session can be postponed after its attendance was marked. #}
+        {% if is_booking_closed or booking.status != "booked" %}
           <form method="post" action="{{ request.path }}" class="attendance">
             {% csrf_token %}
             <input type="hidden" name="bookings" value="{{ booking.id }}">
