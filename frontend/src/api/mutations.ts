@@ -4,6 +4,7 @@ import { playHaptic } from '../services/haptics';
 import { useAccount } from './account';
 import type { ApiClient } from './client';
 import { hasErrorCode, isResponseLost } from './errors';
+import { refreshQueries } from './invalidation';
 import { queryKeys } from './queryKeys';
 
 export type Mutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
@@ -37,8 +38,8 @@ export function useMemberMutation<Result, Variables = void>({
     async onSettled(_result, error) {
       if (!isResponseLost(error)) {
         await Promise.all([
-          queryClient.invalidateQueries({ queryKey: queryKeys.member }),
-          queryClient.invalidateQueries({ queryKey: queryKeys.sessions }),
+          refreshQueries(queryClient, queryKeys.member),
+          refreshQueries(queryClient, queryKeys.sessions),
         ]);
       }
       playHaptic(error === null ? 'success' : 'warning');

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useIsForeground } from '../services/appState';
 import { useAccount } from './account';
 import { useIsOffline, watchNetwork } from './connectivity';
+import { refreshQueries } from './invalidation';
 import { queryKeys } from './queryKeys';
 
 const PROBE_INTERVAL_MS = 3_000;
@@ -18,9 +19,10 @@ function startProbing(queryClient: QueryClient): () => void {
       return;
     }
     await queryClient.refetchQueries({ queryKey: queryKeys.school }, { cancelRefetch: false });
-    if (!useIsOffline.getState()) {
+    // Several probes can wait for one slow response. The first of them refetches.
+    if (wasOffline && !useIsOffline.getState()) {
       wasOffline = false;
-      await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      await refreshQueries(queryClient);
     }
   }
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAccount, useIsSignedIn } from '../../api/account';
 import { useIsOffline } from '../../api/connectivity';
 import { logUnexpectedFailure } from '../../api/errors';
+import { refreshQueries } from '../../api/invalidation';
 import { usePagedQuery, type PagedQueryState } from '../../api/pagination';
 import { queryKeys } from '../../api/queryKeys';
 import type { Notification } from '../../api/types';
@@ -28,7 +29,7 @@ export function useMarkNotificationsRead(): void {
     if (latestId !== undefined && !isOffline) {
       api
         .post('/notifications/read', { body: { latestId } })
-        .then(() => queryClient.invalidateQueries({ queryKey: queryKeys.notifications }))
+        .then(() => refreshQueries(queryClient, queryKeys.notifications))
         .catch((error: unknown) => logUnexpectedFailure('POST /notifications/read', error));
     }
   }, [api, queryClient, latestId, isOffline]);

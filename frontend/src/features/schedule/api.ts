@@ -3,15 +3,15 @@ import { useEffect, useRef } from 'react';
 
 import { useAccount } from '../../api/account';
 import type { ApiClient } from '../../api/client';
+import { refreshQueries } from '../../api/invalidation';
 import { useListItem } from '../../api/queries';
 import { queryKeys } from '../../api/queryKeys';
 import type { QueryState } from '../../api/queryState';
 import { createSchoolClock, getSchoolQueryOptions, useSchoolClock } from '../../api/school';
 import type { Session } from '../../api/types';
 import { shiftDate } from '../../format/schoolTime';
-import { hasUnknownReference, type Directory } from './directory';
 import { SCHEDULE_DAY_COUNT } from './rules';
-import { keepNewerSessions, selectNewerSession, upsertSession } from './sessionVersions';
+import { keepNewerSessions, selectNewerSession } from './sessionVersions';
 
 async function fetchSchedule(api: ApiClient, queryClient: QueryClient): Promise<Session[]> {
   const school = await queryClient.ensureQueryData(getSchoolQueryOptions(api));
@@ -43,23 +43,6 @@ export function useScheduledSession(sessionId: string | undefined): Session | un
   return useSchedule().data?.find(({ id }) => id === sessionId);
 }
 
-/** Applies a live event. The schedule's age stays as it is, because its other sessions were not refetched. */
-export function cacheSession(queryClient: QueryClient, session: Session): void {
-  const updatedAt = queryClient.getQueryState(queryKeys.schedule)?.dataUpdatedAt;
-  queryClient.setQueryData<Session[]>(queryKeys.schedule, (sessions) => sessions && upsertSession(sessions, session), {
-    updatedAt,
-  });
-  queryClient.setQueryData<Session>(
-    queryKeys.session(session.id),
-    (cachedSession) => cachedSession && selectNewerSession(session, cachedSession),
-  );
-
-  const directory = queryClient.getQueryData<Directory>(queryKeys.directory);
-  if (directory !== undefined && hasUnknownReference(session, directory)) {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.directory }, { cancelRefetch: false });
-  }
-}
-
 /** At the school's midnight the schedule gains a day and passes may expire. */
 export function useMidnightRefetch(): void {
   const { queryClient } = useAccount();
@@ -68,7 +51,7 @@ export function useMidnightRefetch(): void {
   useEffect(() => {
     if (fetchedDate.current !== today) {
       fetchedDate.current = today;
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
     }
   }, [queryClient, today]);
 }

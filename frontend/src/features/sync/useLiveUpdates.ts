@@ -3,23 +3,24 @@ import { useEffect } from 'react';
 
 import { useAccount } from '../../api/account';
 import { useIsOffline } from '../../api/connectivity';
+import { refreshQueries } from '../../api/invalidation';
 import { queryKeys } from '../../api/queryKeys';
 import { LiveSocket, type LiveEvent } from '../../api/socket';
 import { useIsForeground } from '../../services/appState';
 import { useServices } from '../../services/ServicesContext';
-import { cacheSession } from '../schedule/api';
+import { applySessionChange } from '../schedule/sessionChanges';
 
 function applyLiveEvent(queryClient: QueryClient, event: LiveEvent): void {
   switch (event.type) {
     case 'session_changed':
-      cacheSession(queryClient, event.session);
+      void applySessionChange(queryClient, event.session);
       break;
     case 'member_changed':
-      void queryClient.invalidateQueries({ queryKey: queryKeys.member });
+      void refreshQueries(queryClient, queryKeys.member);
       break;
     case 'notification_created':
-      void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.news });
+      void refreshQueries(queryClient, queryKeys.notifications);
+      void refreshQueries(queryClient, queryKeys.news);
       break;
   }
 }
@@ -39,7 +40,7 @@ export function useLiveUpdates(): void {
       apiUrl,
       tokenSource,
       onEvent: (event) => applyLiveEvent(queryClient, event),
-      onReconnected: () => void queryClient.invalidateQueries(),
+      onReconnected: () => void refreshQueries(queryClient),
     });
     return () => socket.close();
   }, [apiUrl, queryClient, tokenSource, isForeground, isOffline]);
