@@ -17,6 +17,8 @@ export interface Account {
   queryClient: QueryClient;
   /** Discards the responses in flight and removes the cached data. */
   close: () => Promise<void>;
+  /** The account's screens stay mounted for a moment after it has closed. */
+  isClosed: () => boolean;
 }
 
 interface AccountOptions {
@@ -38,8 +40,11 @@ export async function openAccount({
 
   const abortController = new AbortController();
   const httpOptions = { apiUrl: services.environment.apiUrl, signal: abortController.signal };
+  let credentialsWrite = Promise.resolve();
   function saveCredentials(refreshedCredentials: Credentials): void {
-    services.tokenStore.save(refreshedCredentials).catch((error: unknown) => logFailure('tokenStore.save', error));
+    credentialsWrite = services.tokenStore
+      .save(refreshedCredentials)
+      .catch((error: unknown) => logFailure('tokenStore.save', error));
   }
   const tokenSource =
     credentials && createTokenSource({ ...httpOptions, credentials, onRefreshed: saveCredentials, onExpired });
@@ -50,10 +55,13 @@ export async function openAccount({
     api: createApiClient(http),
     tokenSource,
     queryClient: cache.queryClient,
+    isClosed: () => abortController.signal.aborted,
     async close() {
       // Cancelling first keeps the aborted requests from showing as errors on the outgoing screens.
       void cache.queryClient.cancelQueries();
       abortController.abort();
+      // A write of refreshed tokens must not finish after sign-out has cleared them.
+      await credentialsWrite;
       await cache.destroy();
     },
   };

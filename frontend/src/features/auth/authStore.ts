@@ -20,9 +20,10 @@ export interface AuthState {
 export function createAuthStore(services: Pick<Services, 'environment' | 'tokenStore'>): StoreApi<AuthState> {
   const { tokenStore } = services;
   let refreshToken: string | undefined;
+  let pendingSwitch: Promise<void> | null = null;
 
   return createStore<AuthState>((setState, getState) => {
-    async function switchAccount(credentials: Credentials | null, change: AccountChange): Promise<void> {
+    async function replaceAccount(credentials: Credentials | null, change: AccountChange): Promise<void> {
       const previousAccount = getState().account ?? undefined;
       // Closing comes first: it aborts a token refresh that could otherwise write the old tokens back.
       await previousAccount?.close().catch((error: unknown) => logFailure('account.close', error));
@@ -38,6 +39,12 @@ export function createAuthStore(services: Pick<Services, 'environment' | 'tokenS
         onExpired: () => void switchAccount(null, { reason: 'expiry' }),
       });
       setState({ account, change });
+    }
+
+    /** A sign-out and an expiry can coincide. They share one switch, so that only one account is opened. */
+    function switchAccount(credentials: Credentials | null, change: AccountChange): Promise<void> {
+      pendingSwitch ??= replaceAccount(credentials, change).finally(() => (pendingSwitch = null));
+      return pendingSwitch;
     }
 
     return {

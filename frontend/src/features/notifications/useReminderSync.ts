@@ -39,7 +39,7 @@ async function replaceReminders(push: PushService, reminders: Reminder[]): Promi
 /** Keeps the phone's scheduled reminders equal to those that follow from the bookings, passes and toggles. */
 export function useReminderSync(): void {
   const { push } = useServices();
-  const { memberId } = useAccount();
+  const { memberId, isClosed } = useAccount();
   const { permission } = usePushPermission();
   const { notifyReminders, notifyExpiry } = useDeviceSettings();
   const bookings = useUpcomingBookings().data;
@@ -60,7 +60,7 @@ export function useReminderSync(): void {
     return enqueueSync(async (signal) => {
       const storageKey = getAccountKey(memberId, LAST_SESSION_TIMES_NAME);
       const storedTimes = await readStoredJson(storageKey, lastSessionTimesSchema);
-      if (signal.aborted) {
+      if (signal.aborted || isClosed()) {
         return;
       }
       const clock = createSchoolClock(Date.now(), school.utcOffsetMinutes);
@@ -69,5 +69,5 @@ export function useReminderSync(): void {
       await AsyncStorage.setItem(storageKey, JSON.stringify(times));
       await replaceReminders(push, buildReminders(sources, times, clock));
     });
-  }, [push, memberId, permission, notifyReminders, notifyExpiry, bookings, passes, school, directory]);
+  }, [push, memberId, isClosed, permission, notifyReminders, notifyExpiry, bookings, passes, school, directory]);
 }
