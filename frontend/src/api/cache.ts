@@ -63,7 +63,12 @@ export async function openAccountCache(memberId: string | null, previousClient?:
   }
   // Restored data is shown at once and refetched. An error that was stored with it is out of date.
   for (const query of queryClient.getQueryCache().getAll()) {
-    query.setState({ status: 'success', error: null, isInvalidated: true });
+    // `maxAge` covers the time since the last write only, and a query can be older than that write.
+    if (isPersistable(query)) {
+      query.setState({ status: 'success', error: null, isInvalidated: true });
+    } else {
+      queryClient.getQueryCache().remove(query);
+    }
   }
 
   const stopPersisting = persistQueryClientSubscribe(options);
