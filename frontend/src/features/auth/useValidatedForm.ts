@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
@@ -37,6 +37,8 @@ export function useValidatedForm<Values extends FieldValues>({
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const [formError, setFormError] = useState<Error | null>(null);
   const { isSubmitting } = form.formState;
+  // `isSubmitting` changes with the next render, which a second tap can precede.
+  const pendingSubmission = useRef<Promise<unknown>>(null);
 
   function showError(error: ApiError): void {
     const fieldErrors = (Object.keys(defaultValues) as Path<Values>[])
@@ -65,9 +67,9 @@ export function useValidatedForm<Values extends FieldValues>({
     ...form,
     submission: { isPending: isSubmitting, error: formError },
     submit() {
-      if (!isSubmitting) {
-        void form.handleSubmit(submitValues)();
-      }
+      pendingSubmission.current ??= form
+        .handleSubmit(submitValues)()
+        .finally(() => (pendingSubmission.current = null));
     },
   };
 }
