@@ -4,6 +4,9 @@ import { WebView } from 'react-native-webview';
 
 import type { VideoPlayerProps } from '../types';
 
+// iOS asks about subframes too, and embedded players create blank ones.
+const BLANK_FRAME_URLS = ['about:blank', 'about:srcdoc'];
+
 export function NativeVideoPlayer({ url, title, isUrlAllowed, onError }: VideoPlayerProps): ReactNode {
   return (
     <WebView
@@ -14,7 +17,7 @@ export function NativeVideoPlayer({ url, title, isUrlAllowed, onError }: VideoPl
       allowsInlineMediaPlayback
       // WebView passes an origin outside this list to the system. Listing every origin leaves the decision to the callback.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={(request) => isUrlAllowed(request.url)}
+      onShouldStartLoadWithRequest={(request) => BLANK_FRAME_URLS.includes(request.url) || isUrlAllowed(request.url)}
       setSupportMultipleWindows={false}
       onError={onError}
       onHttpError={onError}
