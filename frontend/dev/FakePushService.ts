@@ -5,11 +5,12 @@ export class FakePushService implements PushService {
   readonly platform = 'android';
   readonly calls: string[] = [];
   readonly reminders = new Map<string, Reminder>();
-  permission: PushPermission = 'undetermined';
   /** The answer that the player gives to the system's prompt. */
   promptResult: PushPermission = 'granted';
   private tapListener: ((target: NotificationTarget) => void) | null = null;
   private unhandledTap: NotificationTarget | null = null;
+
+  constructor(public permission: PushPermission = 'undetermined') {}
 
   getPermission = (): Promise<PushPermission> => Promise.resolve(this.permission);
 

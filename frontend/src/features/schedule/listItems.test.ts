@@ -1,0 +1,24 @@
+import { buildSession, NOW } from '../../../jest/builders';
+import { buildListItems } from './listItems';
+
+const sessions = [
+  buildSession({ id: 'finished', startsInHours: -1.5 }),
+  buildSession({ id: 'started', startsInHours: -1 }),
+  buildSession({ id: 'midnight', startsInHours: 12 }),
+];
+
+test("sessions are grouped by the school's day, and finished ones collapse into one row", () => {
+  expect(buildListItems(sessions, NOW, { areFinishedShown: false })).toMatchObject([
+    { type: 'heading', date: '2027-01-11', sessionCount: 2 },
+    { type: 'collapsed', sessionCount: 1 },
+    { key: 'started' },
+    { type: 'heading', date: '2027-01-12', sessionCount: 1 },
+    { key: 'midnight' },
+  ]);
+});
+
+test('finished sessions are listed on request', () => {
+  const keys = buildListItems(sessions, NOW, { areFinishedShown: true }).map(({ key }) => key);
+
+  expect(keys).toEqual(['2027-01-11', 'finished', 'started', '2027-01-12', 'midnight']);
+});
