@@ -12,6 +12,7 @@ UNFOLD_MESSAGES = [
     _("Image preview"),
     _("Run"),
     _("Select action"),
+    _("Select action to run"),
     _("Select all rows"),
     _("Select record"),
     _("Select value"),

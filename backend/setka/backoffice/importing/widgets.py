@@ -57,12 +57,16 @@ class ParserWidget(Widget):
     def __init__(self, parse: Callable[[str], object]) -> None:
         super().__init__()
         self.parse = parse
+        # Dates, counts and prices repeat across rows. Each Resource instance gets its own copy of the widget.
+        self.parsed_values: dict[str, object] = {"": None}
 
     def clean(self, value: str, row: object = None, **kwargs: Any) -> object:
-        try:
-            return self.parse(value) if value else None
-        except ValidationError as error:
-            raise ValueError(error.messages[0]) from error
+        if value not in self.parsed_values:
+            try:
+                self.parsed_values[value] = self.parse(value)
+            except ValidationError as error:
+                raise ValueError(error.messages[0]) from error
+        return self.parsed_values[value]
 
 
 class ProductWidget(Widget):

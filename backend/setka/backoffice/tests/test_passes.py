@@ -1,12 +1,14 @@
-from datetime import date
+from datetime import date, timedelta
 from functools import partial
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from setka.backoffice.tests.pages import create_staff_client, get_page_url, read_text, submit_form
+from setka.bookings.services.sessions import cancel_session
 from setka.bookings.tests.factories import BookingFactory
-from setka.core.tests.concurrency import run_concurrently
+from setka.core.tests.concurrency import run_blocked_by, run_concurrently
 from setka.core.tests.rows import reload_row
 from setka.passes.tests.factories import PassFactory, PassProductFactory
 
@@ -79,6 +81,18 @@ def test_adjustment_changes_the_end_date(administrator_client):
     post_adjustment(administrator_client, member_pass, valid_until="2099-01-31")
 
     assert reload_row(member_pass).valid_until == date(2099, 1, 31)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_balance_adjustment_keeps_a_concurrent_extension(administrator_client):
+    booking = BookingFactory(member_pass__valid_until=timezone.localdate() + timedelta(days=2))
+
+    run_blocked_by(
+        lambda: cancel_session(session_id=booking.session_id),
+        lambda: post_adjustment(administrator_client, booking.member_pass, session_delta=1),
+    )
+
+    assert reload_row(booking.member_pass).valid_until == booking.session.local_date + timedelta(days=7)
 
 
 def test_resubmitted_adjustment_is_not_repeated(administrator_client):

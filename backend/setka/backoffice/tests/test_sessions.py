@@ -139,3 +139,10 @@ def test_timetable_shows_the_current_week_for_an_invalid_date(administrator_clie
     context = administrator_client.get(get_page_url("timetable", date="9999-12-31")).context
 
     assert context["first_date"] <= timezone.localdate() <= context["last_date"]
+
+
+@pytest.mark.parametrize("query", [{"status__exact": "\0"}, {"starts_at__year": 9999}])
+def test_invalid_list_filter_is_dropped(administrator_client, session, query):
+    response = administrator_client.get(get_model_url(TrainingSession, **query), follow=True)
+
+    assert list(response.context["cl"].result_list) == [session]

@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -13,6 +13,11 @@ from setka.schedule.tests.factories import SessionFactory
 pytestmark = pytest.mark.django_db
 
 WEEK = timedelta(weeks=1)
+
+
+@pytest.fixture(autouse=True)
+def move_clock_to_wednesday(time_machine):
+    time_machine.move_to(datetime(2027, 1, 13, 12, tzinfo=UTC).timestamp())
 
 
 @pytest.fixture

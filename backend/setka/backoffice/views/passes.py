@@ -4,6 +4,7 @@ from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
+from setka.accounts.locking import lock_member
 from setka.backoffice.forms.passes import AdjustmentForm, PassCancellationForm, PassSaleForm
 from setka.backoffice.navigation import Link
 from setka.backoffice.views.base import AtomicActionView
@@ -64,6 +65,9 @@ class AdjustPassView(PassPageView, AtomicActionView):
 
     def run_action(self, form: AdjustmentForm) -> StrOrPromise:
         values = form.cleaned_data
+        # An empty date keeps the stored one, which a concurrent session cancellation may extend.
+        lock_member(self.member_pass.member_id)
+        self.member_pass.refresh_from_db(fields=["valid_until"])
         member_pass = adjust_pass(
             member_id=self.member_pass.member_id,
             pass_id=self.member_pass.id,
