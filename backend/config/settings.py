@@ -146,7 +146,7 @@ FCM_SERVICE_ACCOUNT_FILE: str = env.str("FCM_SERVICE_ACCOUNT_FILE", "")
 
 # Accounts
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["setka.accounts.hashers.BoundedMemoryArgon2Hasher"]
 AUTH_PASSWORD_VALIDATORS = [{"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"}]
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15), "REFRESH_TOKEN_LIFETIME": timedelta(days=90)}
 
@@ -216,8 +216,8 @@ LOGGING = {
     "root": {"handlers": ["console", "debug_console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "ERROR"},
-        # uvicorn's own handler would bypass the redacting formatter.
-        "uvicorn": {"handlers": [], "propagate": True},
+        # uvicorn's own handler would bypass the redacting formatter, and its INFO records have client addresses.
+        "uvicorn": {"handlers": [], "level": "WARNING", "propagate": True},
     },
 }
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False

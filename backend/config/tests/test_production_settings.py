@@ -86,3 +86,14 @@ def test_log_is_redacted():
     result = start_application("import logging\nlogging.getLogger('django.request').error('To anna@example.com')")
 
     assert result.stderr.split(" ", 2)[2] == "ERROR django.request To [redacted]\n"
+
+
+def test_uvicorn_does_not_log_client_addresses():
+    code = """
+import logging, uvicorn
+uvicorn.Config("config.asgi:application", log_level="warning").load()
+logging.getLogger("uvicorn.error").info("Accepted 203.0.113.7")
+logging.getLogger("uvicorn.error").error("Failed for anna@example.com")
+"""
+
+    assert run_python("-c", code).stderr.split(" ", 2)[2] == "ERROR uvicorn.error Failed for [redacted]\n"
