@@ -48,6 +48,10 @@ class BookingSerializer(serializers.ModelSerializer[Booking]):
         )
 
 
+# One shared instance, for the same reason as serialize_session.
+serialize_booking = BookingSerializer().to_representation
+
+
 class WaitlistEntrySerializer(serializers.ModelSerializer[WaitlistEntry]):
     position = serializers.IntegerField(read_only=True)
     session = SessionSerializer(read_only=True)

@@ -46,7 +46,9 @@ def validate_member_available(
     overlapping_bookings = list_live_bookings().filter(
         member=member, session__starts_at__lt=session.ends_at, session__ends_at__gt=session.starts_at
     )
-    session_ids = {booking.session_id for booking in overlapping_bookings if booking != ignored_booking}
+    if ignored_booking is not None:
+        overlapping_bookings = overlapping_bookings.exclude(id=ignored_booking.id)
+    session_ids = set(overlapping_bookings.values_list("session_id", flat=True))
     if session.id in session_ids:
         raise errors.AlreadyBookedError
     if session_ids:

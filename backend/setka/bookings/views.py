@@ -39,7 +39,7 @@ class BookingListView(MemberView, ListAPIView[Booking]):
     @extend_schema(request=serializers.NewBookingSerializer, responses={201: serializers.BookingSerializer})
     def post(self, request: Request) -> Response:
         booking = create_booking(member_id=self.member.id, **validate_body(serializers.NewBookingSerializer, request))
-        return Response(serializers.BookingSerializer(booking).data, status=HTTPStatus.CREATED)
+        return Response(serializers.serialize_booking(booking), status=HTTPStatus.CREATED)
 
 
 class BookingDetailView(MemberView):
@@ -48,7 +48,7 @@ class BookingDetailView(MemberView):
         """After the deadline, returns 409 `late_cancellation` unless `acceptCharge` is true."""
         options = validate_query(serializers.CancellationSerializer, request)
         booking = cancel_booking(member_id=self.member.id, booking_id=pk, **options)
-        return Response(serializers.BookingSerializer(booking).data)
+        return Response(serializers.serialize_booking(booking))
 
 
 class RescheduleView(MemberView):
@@ -56,7 +56,7 @@ class RescheduleView(MemberView):
     def post(self, request: Request, pk: UUID) -> Response:
         body = validate_body(serializers.SessionReferenceSerializer, request)
         booking = reschedule_booking(member_id=self.member.id, booking_id=pk, **body)
-        return Response(serializers.BookingSerializer(booking).data)
+        return Response(serializers.serialize_booking(booking))
 
 
 class WaitlistEntryListView(MemberView):

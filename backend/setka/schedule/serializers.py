@@ -55,6 +55,10 @@ class SessionSerializer(serializers.ModelSerializer[TrainingSession]):
         )
 
 
+# A ModelSerializer builds its fields once for each instance, and that takes longer than serializing several rows.
+serialize_session = SessionSerializer().to_representation
+
+
 class DateRangeSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         # "from" is a Python keyword, so it cannot be a class attribute.

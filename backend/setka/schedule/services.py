@@ -8,7 +8,7 @@ from setka.core.after_commit import PUBLIC_GROUP, publish_event
 from setka.core.locking import lock_rows
 from setka.core.selectors import get_school
 from setka.schedule.models import Coach, Hall, Level, TrainingSession
-from setka.schedule.serializers import SessionSerializer
+from setka.schedule.serializers import serialize_session
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -55,7 +55,7 @@ def save_session(session: TrainingSession) -> None:
     """Save a new or locked session. Every write goes through here, or the cached schedule would be stale."""
     session.version += 1
     session.save()
-    publish_event(PUBLIC_GROUP, {"type": "session_changed", "session": SessionSerializer(session).data})
+    publish_event(PUBLIC_GROUP, {"type": "session_changed", "session": serialize_session(session)})
 
 
 @transaction.atomic

@@ -12,6 +12,8 @@ from setka.core.after_commit import get_member_group, send_group_message
 from setka.core.errors import NotAuthenticatedError
 
 GRANT_CLAIM = "grant_id"
+# Built once, because every request of a member runs it.
+MEMBER_USERS = User.objects.filter(is_active=True, member__isnull=False).select_related("member")
 
 TokenT = TypeVar("TokenT", bound=Token)
 
@@ -38,9 +40,8 @@ def refresh_tokens(*, refresh_token: str) -> TokenPair:
 
 def get_token_user(token: Token) -> User:
     """Return the user, with the member loaded, unless the token's grant has been revoked."""
-    member_users = User.objects.filter(is_active=True, member__isnull=False).select_related("member")
     try:
-        return member_users.get(token_grants=token[GRANT_CLAIM])
+        return MEMBER_USERS.get(token_grants=token[GRANT_CLAIM])
     except User.DoesNotExist as error:
         raise NotAuthenticatedError from error
 

@@ -20,6 +20,8 @@ class Migration(migrations.Migration):
                 ("expires_at", models.DateTimeField()),
             ],
         ),
+        # Counting a request then waits for no disk flush. A crash of PostgreSQL resets the counters.
+        migrations.RunSQL("ALTER TABLE core_ratelimitcounter SET UNLOGGED", migrations.RunSQL.noop),
         migrations.CreateModel(
             name="School",
             fields=[

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.db import connection
 
 from setka.core.errors import RateLimitedError
 from setka.core.models import RateLimitCounter
@@ -67,6 +68,13 @@ def test_counter_does_not_store_the_identifier():
     send_request(identifier="anna@example.com")
 
     assert "anna" not in RateLimitCounter.objects.get().key
+
+
+def test_counter_table_is_unlogged():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT relpersistence FROM pg_class WHERE relname = 'core_ratelimitcounter'")
+
+        assert cursor.fetchone() == ("u",)
 
 
 @pytest.mark.django_db(transaction=True)

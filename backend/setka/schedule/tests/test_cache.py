@@ -1,13 +1,17 @@
 import gzip
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from django.db import connection
+from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework.test import APIClient
 
 from setka.bookings.services.bookings import create_booking
 from setka.bookings.services.sessions import cancel_session, update_session
 from setka.passes.tests.factories import PassFactory
+from setka.schedule.models import TrainingSession
+from setka.schedule.serializers import SessionSerializer, serialize_session
 from setka.schedule.services import create_session
 from setka.schedule.tests.details import build_details
 from setka.schedule.tests.factories import SessionFactory
@@ -125,3 +129,37 @@ def test_http_caches_must_revalidate_each_encoding(session):
 
     assert response["Cache-Control"] == "no-cache"
     assert "Accept-Encoding" in response["Vary"]
+
+
+def test_change_renders_only_the_changed_session(session):
+    SessionFactory.create_batch(3)
+    get_schedule()
+    cancel_session(session_id=session.id)
+
+    with patch("setka.schedule.cache.serialize_session", wraps=serialize_session) as serialize:
+        get_schedule()
+
+    serialize.assert_called_once_with(session)
+
+
+def test_partly_rendered_schedule_equals_a_fully_rendered_one(session):
+    SessionFactory.create_batch(3, starts_at=session.starts_at + timedelta(hours=2))
+    get_schedule()
+    update_session(
+        session_id=session.id, details=build_details(session, starts_at=session.starts_at + timedelta(hours=2))
+    )
+    expected_rows = SessionSerializer(TrainingSession.objects.order_by("starts_at", "id"), many=True).data
+
+    assert get_schedule().content == CamelCaseJSONRenderer().render(expected_rows)
+
+
+def test_session_changed_during_rendering_appears_once(session):
+    other_session = SessionFactory(starts_at=session.ends_at)
+
+    def execute_after_change(execute, sql, *arguments):
+        if 'ORDER BY "schedule_trainingsession"."starts_at"' in sql:
+            cancel_session(session_id=session.id)
+        return execute(sql, *arguments)
+
+    with connection.execute_wrapper(execute_after_change):
+        assert list_values("status") == ["cancelled", other_session.status]
