@@ -85,10 +85,11 @@ def test_response_behind_the_proxy_has_hsts():
 def test_log_is_redacted():
     result = start_application("import logging\nlogging.getLogger('django.request').error('To anna@example.com')")
 
-    assert result.stderr.split(" ", 2)[2] == "ERROR django.request To [redacted]\n"
+    assert "anna" not in result.stderr
+    assert result.stderr.endswith("ERROR django.request To [redacted]\n")
 
 
-def test_uvicorn_does_not_log_client_addresses():
+def test_uvicorn_log_has_no_personal_data():
     code = """
 import logging, uvicorn
 uvicorn.Config("config.asgi:application", log_level="warning").load()
@@ -96,4 +97,8 @@ logging.getLogger("uvicorn.error").info("Accepted 203.0.113.7")
 logging.getLogger("uvicorn.error").error("Failed for anna@example.com")
 """
 
-    assert run_python("-c", code).stderr.split(" ", 2)[2] == "ERROR uvicorn.error Failed for [redacted]\n"
+    log = run_python("-c", code).stderr
+
+    assert "203.0.113.7" not in log
+    assert "anna" not in log
+    assert log.endswith("ERROR uvicorn.error Failed for [redacted]\n")

@@ -55,7 +55,7 @@ def get_rendered_schedule(*, first_date: date, last_date: date) -> RenderedSched
 
 def _refresh_rows(sessions: QuerySet[TrainingSession], *, cached_rows: list[RenderedRow]) -> list[RenderedRow]:
     hashed_sessions = sessions.annotate(row_hash=ROW_HASH)
-    current_hashes = set(hashed_sessions.order_by().values_list("row_hash", flat=True))
+    current_hashes = set(hashed_sessions.order_by().values_list("row_hash", flat=True)) if cached_rows else set()
     rows = {row.session_id: row for row in cached_rows if row.row_hash in current_hashes}
 
     # A session that changes between the two queries is in the second result, and replaces its cached row.
