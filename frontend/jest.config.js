@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Far from the school's zone, and with daylight saving time, so that a date read in the phone's zone fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -25,6 +27,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // Tests run on fake timers. The timeout only has to cover the compilation of lazily loaded modules on a cold cache.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createProject('ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
     // The other .test.ts files cover logic that is the same on both platforms.

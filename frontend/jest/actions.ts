@@ -59,11 +59,6 @@ export function fillField(label: string, text: string): Promise<void> {
   return runAction(() => fireEvent.changeText(field, text));
 }
 
-export function setToggle(label: string, isEnabled: boolean): Promise<void> {
-  const toggle = screen.getByLabelText(label);
-  return runAction(() => fireEvent(toggle, 'valueChange', isEnabled));
-}
-
 export function emitLiveEvent(event: LiveEvent): Promise<void> {
   return runAction(() => FakeWebSocket.getLatest().emitMessage(event));
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakePushService } from '../../../dev/FakePushService';
-import { confirmBooking, emitLiveEvent, getButton, pressButton, runAction, setToggle } from '../../../jest/actions';
+import { confirmBooking, emitLiveEvent, getButton, pressButton, pressControl, runAction } from '../../../jest/actions';
 import { buildBooking, buildNewsItem, buildNotification, buildPass } from '../../../jest/builders';
 import { emitAppState } from '../../../jest/device';
 import { MockApi } from '../../../jest/MockApi';
@@ -65,7 +65,7 @@ describe('device registration', () => {
     const api = new MockApi();
     await renderSignedInApp({ path: 'profile', push: new FakePushService('granted') });
 
-    await setToggle(NEWS_TOGGLE, false);
+    await pressControl('switch', NEWS_TOGGLE);
 
     expect(api.listRequests('POST /me/device')).toMatchObject([
       { body: { token: 'fake-push-token', notifyNews: true } },
@@ -78,8 +78,8 @@ describe('device registration', () => {
     const deliverResponses = api.delayResponses('POST /me/device');
     await renderSignedInApp({ path: 'profile', push: new FakePushService('granted') });
 
-    await setToggle(NEWS_TOGGLE, false);
-    await setToggle(NEWS_TOGGLE, true);
+    await pressControl('switch', NEWS_TOGGLE);
+    await pressControl('switch', NEWS_TOGGLE);
     await runAction(deliverResponses);
 
     expect(api.listRequests('POST /me/device').at(-1)).toMatchObject({ body: { notifyNews: true } });

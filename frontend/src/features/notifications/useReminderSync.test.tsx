@@ -7,7 +7,7 @@ import {
   confirmSignOut,
   emitLiveEvent,
   pressButton,
-  setToggle,
+  pressControl,
 } from '../../../jest/actions';
 import { buildBooking, buildPass, buildSession, NOW } from '../../../jest/builders';
 import { ALL_ROUTES, failInTransport, MockApi } from '../../../jest/MockApi';
@@ -81,10 +81,10 @@ test.each([
   const push = await launchApp('profile');
   const label = t(`notifications.toggles.${toggleName}.title`);
 
-  await setToggle(label, false);
+  await pressControl('switch', label);
   expect([...push.reminders.keys()]).toEqual([remainingId]);
 
-  await setToggle(label, true);
+  await pressControl('switch', label);
   expect(getTriggerHours(push)).toEqual({ 'booking:booking-1': 29, 'pass-expiry:pass-1': 12 * 24 });
 });
 
@@ -119,7 +119,7 @@ test('a sync that resumes during the sign-out stores nothing', async () => {
   const storage = jest.mocked(AsyncStorage);
   const storedKeys = await storage.getAllKeys();
   storage.getItem.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 1_000, null)));
-  await setToggle(t('notifications.toggles.notifyReminders.title'), false);
+  await pressControl('switch', t('notifications.toggles.notifyReminders.title'));
   // The sign-out removes the cache, the tokens and then the reminder times. The last removal is acknowledged late.
   const removeItem = storage.removeItem.getMockImplementation();
   storage.removeItem
