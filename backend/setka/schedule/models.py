@@ -97,6 +97,8 @@ class TrainingSession(UUIDModel):
     class Meta:
         verbose_name = pgettext_lazy("training", "session")
         verbose_name_plural = pgettext_lazy("training", "sessions")
+        # The overlap check of a member with a long history reads the concurrent sessions through this index.
+        indexes = [models.Index(name="session_ends_at_starts_at", fields=["ends_at", "starts_at"])]
         constraints = [
             models.CheckConstraint(name="session_is_not_overbooked", condition=Q(booked_count__lte=F("capacity"))),
             models.CheckConstraint(

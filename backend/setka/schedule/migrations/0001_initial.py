@@ -148,6 +148,7 @@ class Migration(migrations.Migration):
             options={
                 "verbose_name": "session",
                 "verbose_name_plural": "sessions",
+                "indexes": [models.Index(fields=["ends_at", "starts_at"], name="session_ends_at_starts_at")],
                 "constraints": [
                     models.CheckConstraint(
                         condition=models.Q(("booked_count__lte", models.F("capacity"))),
