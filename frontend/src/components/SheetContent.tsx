@@ -32,11 +32,11 @@ export function SheetContent({
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   // The sheet takes its height from the scroll view's content, which therefore includes space for the footer.
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [buttonsHeight, setButtonsHeight] = useState(0);
   return (
     <>
       <BottomSheetScrollView>
-        <Stack style={[styles.content, { paddingBottom: footerHeight }]}>
+        <Stack style={[styles.content, { paddingBottom: spacing.md + buttonsHeight + paddingBottom }]}>
           {icon && <IconTile icon={icon} tone={tone} size={52} />}
           <Stack gap="xs">
             <SplitRow>
@@ -50,11 +50,10 @@ export function SheetContent({
           {children}
         </Stack>
       </BottomSheetScrollView>
-      <View
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom }]}
-      >
-        {footer}
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Stack gap="sm" onLayout={({ nativeEvent }) => setButtonsHeight(nativeEvent.layout.height)}>
+          {footer}
+        </Stack>
       </View>
     </>
   );

@@ -46,5 +46,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
-  tabular: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'], letterSpacing: -0.6 },
 });

@@ -22,7 +22,7 @@ export function TotalRow({ label, value, color }: ValueRowProps & { color?: Colo
   return (
     <SplitRow accessible>
       <Text variant="subheading">{label}</Text>
-      <Text variant="heading" color={color} isTabular>
+      <Text variant="heading" color={color}>
         {value}
       </Text>
     </SplitRow>

@@ -14,11 +14,9 @@ const name = z
   .string()
   .trim()
   .refine((value) => value.length >= 2 && value.length <= 60, { error: () => t('fields.invalidName') });
-const phone = z
-  .string()
-  .refine((value) => PHONE_PATTERN.test(value.replace(PHONE_SEPARATORS, '')), {
-    error: () => t('fields.invalidPhone'),
-  });
+const phone = z.string().refine((value) => PHONE_PATTERN.test(value.replace(PHONE_SEPARATORS, '')), {
+  error: () => t('fields.invalidPhone'),
+});
 const newPassword = z.string().min(8, { error: () => t('fields.shortPassword') });
 const code = z
   .string()

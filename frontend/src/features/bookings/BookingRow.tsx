@@ -9,10 +9,12 @@ import { isBookingLive } from './rules';
 /** A booking with its status. A cancelled one always says whether it was charged. */
 export function BookingRow({ booking, showsCharge = false }: { booking: Booking; showsCharge?: boolean }): ReactNode {
   const openSession = useOpenSession();
+  const isLive = isBookingLive(booking);
   return (
     <SessionRow
       session={booking.session}
-      detail={showsCharge || !isBookingLive(booking) ? describeCharge(booking) : undefined}
+      detail={isLive && showsCharge ? describeCharge(booking) : undefined}
+      note={isLive ? undefined : describeCharge(booking)}
       badge={describeBookingStatus(booking)}
       onPress={openSession}
     />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 
 import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { SwitchMark } from '../../components/SwitchMark';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { updateDeviceSettings, useDeviceSettings } from '../../services/deviceSettings';
+import { playHaptic } from '../../services/haptics';
 import { useServices } from '../../services/ServicesContext';
-import { useTheme } from '../../theme';
 import { usePushPermission } from './usePushPermission';
 
 const TOGGLES = [
@@ -18,7 +18,6 @@ const TOGGLES = [
 ] as const;
 
 export function NotificationSettings(): ReactNode {
-  const { colors } = useTheme();
   const { push } = useServices();
   const settings = useDeviceSettings();
   const { permission, requestPermission } = usePushPermission();
@@ -41,6 +40,7 @@ export function NotificationSettings(): ReactNode {
     }
 
     function saveToggle(isEnabled: boolean): void {
+      playHaptic('selection');
       updateDeviceSettings({ [name]: isEnabled });
       if (isEnabled) {
         requestPermission();
@@ -53,15 +53,11 @@ export function NotificationSettings(): ReactNode {
         leading={<IconTile icon={icon} />}
         title={title}
         subtitle={t(`notifications.toggles.${name}.text`)}
-        trailing={
-          <Switch
-            aria-label={title}
-            value={settings[name]}
-            onValueChange={saveToggle}
-            trackColor={{ true: colors.action, false: colors.inputBorder }}
-            thumbColor={colors.onHeader}
-          />
-        }
+        role="switch"
+        aria-checked={settings[name]}
+        aria-label={title}
+        trailing={<SwitchMark isOn={settings[name]} />}
+        onPress={() => saveToggle(!settings[name])}
       />
     );
   }

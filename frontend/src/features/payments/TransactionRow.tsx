@@ -47,7 +47,6 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
           <Text
             variant="bodyStrong"
             color={status === 'reversed' ? 'textSecondary' : amountColor}
-            isTabular
             style={status === 'reversed' && styles.reversed}
           >
             {formatSignedPrice(amount)}

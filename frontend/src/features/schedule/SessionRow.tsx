@@ -4,6 +4,7 @@ import type { Session } from '../../api/types';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { Pill, type PillProps } from '../../components/Pill';
+import { Text } from '../../components/Text';
 import { formatDate } from '../../format/dates';
 import { getTimePart } from '../../format/schoolTime';
 import { joinDetails, joinPhrase } from '../../format/text';
@@ -13,13 +14,15 @@ interface SessionRowProps {
   session: Session;
   /** Follows the hall's name. */
   detail?: string;
+  /** A line of its own below the hall's name. */
+  note?: string;
   badge?: PillProps;
   trailing?: ReactNode;
   onPress?: (session: Session) => void;
 }
 
 /** A session with its date, for lists that are not grouped by day. */
-export function SessionRow({ session, detail, badge, trailing, onPress }: SessionRowProps): ReactNode {
+export function SessionRow({ session, detail, note, badge, trailing, onPress }: SessionRowProps): ReactNode {
   const { hall, level } = useSessionReferences(session);
   const time = getTimePart(session.startsAt);
   return (
@@ -30,6 +33,7 @@ export function SessionRow({ session, detail, badge, trailing, onPress }: Sessio
         level.name,
         hall.name,
         detail,
+        note,
         badge?.label,
       )}
       role={onPress ? 'button' : 'group'}
@@ -39,6 +43,12 @@ export function SessionRow({ session, detail, badge, trailing, onPress }: Sessio
       accessory={badge && <Pill {...badge} />}
       trailing={trailing}
       onPress={onPress && (() => onPress(session))}
-    />
+    >
+      {note !== undefined && (
+        <Text variant="notice" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </ListRow>
   );
 }
