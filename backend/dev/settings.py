@@ -1,5 +1,7 @@
 """Development settings: the production settings over plain HTTP, with the stand-ins added."""
 
+import warnings
+
 import dev.environment
 from config.settings import *
 
@@ -22,6 +24,8 @@ SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 # uvicorn serves HTTP here with a new thread for each request, so persistent connections would accumulate.
 DATABASES["default"]["CONN_MAX_AGE"] = 0
 
+# Django warns for each file that it serves under uvicorn. Production does not serve files that way.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 STATIC_ROOT = None
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True

@@ -53,17 +53,24 @@ export function Button({
   const { colors } = useTheme();
   const { foreground, background } =
     isDisabled && !isBusy ? (DISABLED_COLORS[variant] ?? tones.neutral) : ENABLED_COLORS[variant];
+  const compactTextVariant = variant === 'header' ? 'pill' : 'control';
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress?.()}
-      style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant === 'header' && styles.stacked,
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 16 : 19} color={foreground} />}
-      <Text variant={isCompact ? 'control' : 'subheading'} color={foreground} align="center">
+      <Text variant={isCompact ? compactTextVariant : 'subheading'} color={foreground} align="center">
         {label}
       </Text>
     </Touchable>
@@ -82,5 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  // With the icon above the label, three buttons fit on a 320-point card in Russian too.
+  stacked: { flexDirection: 'column', minWidth: 76, gap: spacing.xs, paddingHorizontal: spacing.xs },
   compact: { flexGrow: 1, gap: 6, minHeight: sizes.touchTarget, paddingHorizontal: 10, borderRadius: radii.field },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { sizes, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -13,6 +13,8 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** A pill or an amount. It moves below the text when the row is narrow. */
   accessory?: ReactNode;
+  /** The width that the text keeps before `accessory` moves below it, at the default text size. */
+  minTextWidth?: number;
   /** A control at the end of the row. A pressable row with neither this nor `accessory` shows a chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -25,16 +27,18 @@ export function ListRow({
   subtitle,
   leading,
   accessory,
+  minTextWidth = 150,
   trailing,
   onPress,
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <SplitRow isFlexible>
-        <Stack gap="xxs" style={styles.text}>
+        <Stack gap="xxs" style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant="bodyStrong">{title}</Text>
           {Boolean(subtitle) && (
             <Text variant="caption" color="textSecondary">
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: 11,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

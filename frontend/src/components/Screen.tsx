@@ -5,12 +5,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { QueryState } from '../api/queryState';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, sizes, spacing, useTheme } from '../theme';
 import { HeroStatusBar } from './HeroHeader';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './useRefresh';
 
-// Leaves room above the keyboard for the focused field's error and for the button below it.
+// Leaves space above the keyboard for the focused field's error and for the button below it.
 const KEYBOARD_CLEARANCE = sizes.control * 2 + spacing.xl;
 
 /** The home indicator's height, or 0 on a tab, where the tab bar covers it. */
@@ -41,7 +41,7 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
 }
 
 interface ScreenProps extends ScreenFrameProps {
-  /** A HeroHeader. It scrolls with the content, so that it leaves room on a small phone. */
+  /** A HeroHeader. It scrolls with the content, so that it does not fill a small screen. */
   hero?: ReactNode;
   /** Adds pull-to-refresh and the offline banner for this query. */
   query?: QueryState<unknown>;
@@ -50,13 +50,15 @@ interface ScreenProps extends ScreenFrameProps {
 /** A scrolling screen that keeps clear of the safe areas and the keyboard. */
 export function Screen({ header, hero, footer, query, children }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const { headerGradient } = useTheme();
   const bottomInset = useBottomInset();
   return (
     <ScreenFrame header={hero ? <HeroStatusBar /> : header} footer={footer}>
+      {Boolean(hero) && <View style={[styles.overscroll, { backgroundColor: headerGradient[0] }]} />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        refreshControl={useRefreshControl(query)}
+        refreshControl={useRefreshControl(query, hero ? 'onHeader' : 'textSecondary')}
         contentContainerStyle={styles.scrollContent}
       >
         {hero}
@@ -77,7 +79,9 @@ export function Screen({ header, hero, footer, query, children }: ScreenProps): 
 
 const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
+  // Pulling down on iOS reveals this above a hero.
+  overscroll: { position: 'absolute', top: 0, left: 0, right: 0, height: '40%' },
+  scrollContent: { flexGrow: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.lg },
   belowHero: { paddingTop: 14 },
   footer: {

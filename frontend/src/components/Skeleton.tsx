@@ -44,7 +44,13 @@ export function Skeleton({
   useEffect(() => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)), [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, pulseStyle]}>
+    <Animated.View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, pulseStyle]}
+    >
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={styles.list}>
           {shape === 'cards' && <Placeholder width="100%" height={110} />}

@@ -7,7 +7,7 @@ import { t } from '../i18n';
 import { Notice } from './Notice';
 import { OnlineButton, type OnlineButtonProps } from './OnlineButton';
 
-interface SubmitButtonProps extends Omit<OnlineButtonProps, 'isBusy'> {
+export interface SubmitButtonProps extends Omit<OnlineButtonProps, 'isBusy'> {
   mutation: { isPending: boolean; error: Error | null };
   onPress: () => void;
 }

@@ -46,9 +46,7 @@ function HeaderFrame({ children }: { children: ReactNode }): ReactNode {
 export function TabHeader({ children, ...title }: TitleProps & { children?: ReactNode }): ReactNode {
   return (
     <HeaderFrame>
-      <Row>
-        <ScreenTitle {...title} />
-      </Row>
+      <ScreenTitle {...title} />
       {children}
     </HeaderFrame>
   );
@@ -70,6 +68,6 @@ export function StackHeader({ title, children }: { title: string; children?: Rea
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   stackTitle: { flex: 1, marginRight: ICON_BUTTON_SIZE + spacing.sm, fontSize: 17 },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import type { QueryState } from '../api/queryState';
-import { useTheme } from '../theme';
+import { useTheme, type ColorName } from '../theme';
 
 /** Tracks a refetch that the player asked for. Background refetches show no progress. */
 export function useRefresh(query: QueryState<unknown> | undefined): { isRefreshing: boolean; refresh: () => void } {
@@ -18,6 +18,7 @@ export function useRefresh(query: QueryState<unknown> | undefined): { isRefreshi
 
 export function useRefreshControl(
   query: QueryState<unknown> | undefined,
+  spinnerColor: ColorName = 'textSecondary',
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const { isRefreshing, refresh } = useRefresh(query);
@@ -26,7 +27,7 @@ export function useRefreshControl(
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={refresh}
-        tintColor={colors.textSecondary}
+        tintColor={colors[spinnerColor]}
         colors={[colors.action]}
         progressBackgroundColor={colors.surface}
       />

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
@@ -68,9 +68,7 @@ export function formatDeadline(dateTime: string, today: string): string {
 
 export function formatCountdown(milliseconds: number): string {
   const totalMinutes = Math.ceil(milliseconds / millisecondsInMinute);
-  if (totalMinutes >= minutesInDay) {
-    return t('time.days', { count: Math.round(totalMinutes / minutesInDay) });
-  }
+
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
   return [hours > 0 && t('time.hours', { hours }), minutes > 0 && t('time.minutes', { minutes })]

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { combineQueries } from '../api/queryState';
 import type { Coach } from '../api/types';
@@ -6,7 +7,7 @@ import { Avatar } from '../components/Avatar';
 import { Card } from '../components/Card';
 import { BackButton, ScreenTitle, StackHeader } from '../components/headers';
 import { HeroHeader } from '../components/HeroHeader';
-import { Row, Stack, WrappingRow } from '../components/layout';
+import { Stack, WrappingRow } from '../components/layout';
 import { Pill } from '../components/Pill';
 import { NotFoundState, QueryBoundary } from '../components/QueryBoundary';
 import { Screen } from '../components/Screen';
@@ -23,19 +24,17 @@ function CoachHero({ coach }: { coach: Coach }): ReactNode {
   return (
     <HeroHeader>
       <BackButton isOnHeader />
-      <Row gap="lg">
+      <WrappingRow gap="lg">
         <Avatar name={coach.name} photoUrl={coach.photoUrl} size={88} />
-        <Stack gap="sm" isFlexible>
-          <Row>
-            <ScreenTitle overline={t('coaches.coach')} title={coach.name} isOnHeader />
-          </Row>
+        <Stack gap="sm" style={styles.name}>
+          <ScreenTitle overline={t('coaches.coach')} title={coach.name} isOnHeader />
           <WrappingRow gap="xs">
             {levels.map(({ id, name }) => (
               <Pill key={id} label={name} tone="header" />
             ))}
           </WrappingRow>
         </Stack>
-      </Row>
+      </WrappingRow>
     </HeroHeader>
   );
 }
@@ -69,3 +68,5 @@ export function CoachScreen({ route }: ScreenProps<'Coach'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

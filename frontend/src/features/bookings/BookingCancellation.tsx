@@ -3,10 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import { useSchoolClock } from '../../api/school';
 import type { Booking } from '../../api/types';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { ConfirmationButtons } from '../../components/ConfirmationButtons';
 import { SheetContent } from '../../components/SheetContent';
-import { SubmitButton } from '../../components/SubmitButton';
 import { showToast } from '../../components/Toast';
 import { formatDeadline } from '../../format/dates';
 import { t } from '../../i18n';
@@ -49,21 +48,14 @@ export function BookingCancellation({ booking, onClose }: { booking: Booking; on
       title={isLate ? t('cancellation.lateTitle') : t('cancellation.freeTitle')}
       subtitle={isLate ? t(`cancellation.lateText.${source}`, { deadline }) : t(`cancellation.freeText.${source}`)}
       footer={
-        <>
-          <SubmitButton
-            variant="danger"
-            label={t('cancellation.confirm')}
-            mutation={cancellation}
-            offlineMessage={t('offline.cancel')}
-            onPress={cancelBooking}
-          />
-          <Button
-            variant="neutral"
-            label={t('cancellation.keep')}
-            onPress={onClose}
-            isDisabled={cancellation.isPending}
-          />
-        </>
+        <ConfirmationButtons
+          label={t('cancellation.confirm')}
+          mutation={cancellation}
+          offlineMessage={t('offline.cancel')}
+          onPress={cancelBooking}
+          dismissLabel={t('cancellation.keep')}
+          onDismiss={onClose}
+        />
       }
     >
       <ListCard>

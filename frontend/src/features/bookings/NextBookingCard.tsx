@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connectivity';
@@ -16,6 +17,15 @@ import { useOpenSession } from '../schedule/useOpenSession';
 import { BookingShortcuts } from './BookingShortcuts';
 import { canCancelBooking } from './rules';
 
+function describeTimeToStart(milliseconds: number): string {
+  if (milliseconds <= 0) {
+    return t('bookings.inProgress');
+  }
+  return milliseconds < millisecondsInDay
+    ? t('bookings.next', { countdown: formatCountdown(milliseconds) })
+    : t('bookings.nextSession');
+}
+
 export function NextBookingCard({
   booking,
   onCancel,
@@ -28,7 +38,7 @@ export function NextBookingCard({
   const isOffline = useIsOffline();
   const openSession = useOpenSession();
   const isCancellable = canCancelBooking(booking, now);
-  const countdown = formatCountdown(Date.parse(session.startsAt) - now);
+
   const deadlineText = isPastDeadline(booking, now)
     ? t('bookings.freeCancellationEnded')
     : t('bookings.freeCancellationUntil', { deadline: formatDeadline(booking.cancellationDeadline, today) });
@@ -36,10 +46,7 @@ export function NextBookingCard({
   return (
     <GradientCard>
       <Touchable onPress={() => openSession(session)}>
-        <SessionTitle
-          overline={isCancellable ? t('bookings.next', { countdown }) : t('bookings.inProgress')}
-          session={session}
-        />
+        <SessionTitle overline={describeTimeToStart(Date.parse(session.startsAt) - now)} session={session} />
       </Touchable>
       {isCancellable && (
         <>

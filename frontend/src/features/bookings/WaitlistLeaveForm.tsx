@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { WaitlistEntry } from '../../api/types';
-import { Button } from '../../components/Button';
+import { ConfirmationButtons } from '../../components/ConfirmationButtons';
 import { SheetContent } from '../../components/SheetContent';
-import { SubmitButton } from '../../components/SubmitButton';
 import { showToast } from '../../components/Toast';
 import { t } from '../../i18n';
 import { useWaitlistLeave } from './api';
@@ -22,16 +21,14 @@ export function WaitlistLeaveForm({ entry, onClose }: { entry: WaitlistEntry; on
       title={t('waitlist.leaveTitle')}
       subtitle={t('waitlist.leaveText')}
       footer={
-        <>
-          <SubmitButton
-            variant="danger"
-            label={t('waitlist.leave')}
-            mutation={leave}
-            offlineMessage={t('offline.action')}
-            onPress={() => leave.mutate(undefined, { onSuccess: finishLeaving })}
-          />
-          <Button variant="neutral" label={t('waitlist.stay')} onPress={onClose} isDisabled={leave.isPending} />
-        </>
+        <ConfirmationButtons
+          label={t('waitlist.leave')}
+          mutation={leave}
+          offlineMessage={t('offline.action')}
+          onPress={() => leave.mutate(undefined, { onSuccess: finishLeaving })}
+          dismissLabel={t('waitlist.stay')}
+          onDismiss={onClose}
+        />
       }
     />
   );

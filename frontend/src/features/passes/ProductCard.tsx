@@ -23,6 +23,7 @@ interface ProductCardProps {
 export function ProductCard({ product, session, onPress }: ProductCardProps): ReactNode {
   const { today } = useSchoolClock();
   const levelSummary = useLevelSummary(product.levelIds);
+  const sessionCount = t('common.sessions', { count: product.sessionsTotal });
   const mismatch = session && findProductMismatch(product, session, today);
 
   return (
@@ -34,8 +35,8 @@ export function ProductCard({ product, session, onPress }: ProductCardProps): Re
         </SplitRow>
         <Text variant="caption" color="textSecondary">
           {joinDetails(
-            t('common.sessions', { count: product.sessionsTotal }),
-            t('time.days', { count: product.validDays }),
+            sessionCount !== product.name && sessionCount,
+            t('catalogue.validity', { count: product.validDays }),
             levelSummary,
           )}
         </Text>

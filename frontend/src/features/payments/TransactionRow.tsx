@@ -40,10 +40,11 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
     <ListRow
       leading={<IconTile {...getTransactionIcon(transaction)} />}
       title={description}
+      minTextWidth={110}
       subtitle={joinDetails(formatDate(occurredAt, 'short'), paymentMethod === 'desk' && t('transactions.atDesk'))}
       onPress={isPayable ? () => navigation.navigate('Order', { orderId, opensPaymentPage: !isOffline }) : undefined}
       accessory={
-        <Stack gap="xxs" align="flex-end">
+        <Stack gap="xxs" align="flex-end" style={styles.amount}>
           <Text
             variant="bodyStrong"
             color={status === 'reversed' ? 'textSecondary' : amountColor}
@@ -69,4 +70,4 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
   );
 }
 
-const styles = StyleSheet.create({ reversed: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' }, reversed: { textDecorationLine: 'line-through' } });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
+import { ConfirmationButtons } from '../../components/ConfirmationButtons';
 import { SheetContent } from '../../components/SheetContent';
-import { SubmitButton } from '../../components/SubmitButton';
 import { t } from '../../i18n';
 import { useDeletionRequest } from './api';
 
@@ -15,16 +14,14 @@ export function DeletionConfirmation({ onClose }: { onClose: () => void }): Reac
       title={t('deletion.confirmTitle')}
       subtitle={t('deletion.confirmText')}
       footer={
-        <>
-          <SubmitButton
-            variant="danger"
-            label={t('deletion.confirm')}
-            mutation={request}
-            offlineMessage={t('offline.action')}
-            onPress={() => request.mutate(undefined, { onSuccess: onClose })}
-          />
-          <Button variant="neutral" label={t('deletion.keep')} onPress={onClose} isDisabled={request.isPending} />
-        </>
+        <ConfirmationButtons
+          label={t('deletion.confirm')}
+          mutation={request}
+          offlineMessage={t('offline.action')}
+          onPress={() => request.mutate(undefined, { onSuccess: onClose })}
+          dismissLabel={t('deletion.keep')}
+          onDismiss={onClose}
+        />
       }
     />
   );

@@ -17,8 +17,10 @@ import { describeAvailability, type SessionPhase } from './rules';
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
-    <Row gap="sm">
-      <Icon name={icon} size={15} />
+    <Row gap="sm" align="flex-start">
+      <View style={useStyles().detailIcon}>
+        <Icon name={icon} size={15} />
+      </View>
       <Text variant="caption" color="textSecondary">
         {text}
       </Text>
@@ -88,5 +90,6 @@ const useStyles = createStylesHook((colors) => ({
   dimmed: { backgroundColor: colors.background },
   times: { gap: spacing.xxs, paddingRight: spacing.md, borderRightWidth: 1, borderColor: colors.border },
   titleRow: { marginBottom: 5 },
+  detailIcon: { paddingTop: 1.5 },
   struckOut: { textDecorationLine: 'line-through' },
 }));

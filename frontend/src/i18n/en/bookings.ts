@@ -22,6 +22,7 @@ export const bookings = {
     upcomingCount_one: '{{count}} upcoming',
     upcomingCount_other: '{{count}} upcoming',
     next: 'Next · in {{countdown}}',
+    nextSession: 'Next session',
     inProgress: 'On court now',
     cancel: 'Cancel',
     freeCancellationUntil: 'Free cancellation until {{deadline}}',

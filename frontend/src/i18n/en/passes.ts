@@ -44,6 +44,8 @@ export const passes = {
   },
   catalogue: {
     pricePerSession: '{{price}} a session',
+    validity_one: 'Valid {{count}} day',
+    validity_other: 'Valid {{count}} days',
     saving: 'Save {{amount}}',
     note: 'A pass starts on the day you pay. Savings are against single visits at {{price}}.',
     emptyTitle: 'No passes on sale',

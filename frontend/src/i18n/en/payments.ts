@@ -24,7 +24,7 @@ export const payments = {
     result: {
       checking: {
         title: 'Checking your payment',
-        text: 'This can take up to a minute. You can leave: we will not lose it.',
+        text: 'This can take up to a minute. It is safe to leave this screen.',
       },
       success: {
         title: 'Payment received',

@@ -23,6 +23,7 @@ export const bookings = {
     upcomingCount_few: '{{count}} предстоящие',
     upcomingCount_many: '{{count}} предстоящих',
     next: 'Ближайшая · через {{countdown}}',
+    nextSession: 'Ближайшая тренировка',
     inProgress: 'Идёт сейчас',
     cancel: 'Отменить',
     freeCancellationUntil: 'Бесплатная отмена до {{deadline}}',

@@ -47,6 +47,9 @@ export const passes = {
   },
   catalogue: {
     pricePerSession: '{{price}} за тренировку',
+    validity_one: 'На {{count}} день',
+    validity_few: 'На {{count}} дня',
+    validity_many: 'На {{count}} дней',
     saving: 'Выгода {{amount}}',
     note: 'Абонемент действует со дня оплаты. Выгода — в сравнении с разовыми посещениями по {{price}}.',
     emptyTitle: 'Абонементов в продаже нет',
