@@ -1,11 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppPage } from './AppPage';
+import { BackOfficePage } from './BackOfficePage';
 import { Server } from './Server';
 
 export { expect };
 
-export const test = baseTest.extend<{ server: Server; app: AppPage; otherApp: AppPage }>({
+export const test = baseTest.extend<{ server: Server; app: AppPage; otherApp: AppPage; backOffice: BackOfficePage }>({
   server: async ({ request }, provideFixture) => {
     const server = new Server(request);
     await server.clearFaults();
@@ -22,6 +23,14 @@ export const test = baseTest.extend<{ server: Server; app: AppPage; otherApp: Ap
   otherApp: async ({ browser, server }, provideFixture) => {
     const context = await browser.newContext();
     await provideFixture(new AppPage(await context.newPage(), server));
+    await context.close();
+  },
+
+  backOffice: async ({ browser, server }, provideFixture) => {
+    const context = await browser.newContext({ viewport: { width: 1280, height: 800 } });
+    const backOffice = new BackOfficePage(await context.newPage());
+    await backOffice.signInAsAdministrator(server);
+    await provideFixture(backOffice);
     await context.close();
   },
 });
