@@ -102,3 +102,9 @@ logging.getLogger("uvicorn.error").error("Failed for anna@example.com")
     assert "203.0.113.7" not in log
     assert "anna" not in log
     assert log.endswith("ERROR uvicorn.error Failed for [redacted]\n")
+
+
+def test_passwords_are_hashed_with_argon2id():
+    result = start_application("from django.contrib.auth.hashers import make_password\nprint(make_password('secret'))")
+
+    assert result.stdout.startswith("argon2$argon2id$v=19$m=12288,t=6,p=1$")

@@ -2,8 +2,8 @@ from django.contrib.auth.hashers import Argon2PasswordHasher
 
 
 class BoundedMemoryArgon2Hasher(Argon2PasswordHasher):
-    """Django's defaults make a worker allocate 100 MiB and start 8 threads for each sign-in."""
+    """OWASP's 12 MiB configuration with twice its iterations. Django's allocates 100 MiB for each sign-in."""
 
-    memory_cost = 32 * 1024
-    time_cost = 4
+    memory_cost = 12 * 1024
+    time_cost = 6
     parallelism = 1

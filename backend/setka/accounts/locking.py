@@ -6,7 +6,7 @@ from uuid import UUID
 from setka.accounts.models import Member
 from setka.core.after_commit import get_member_group, publish_event
 from setka.core.errors import NotFoundError
-from setka.core.locking import lock_rows
+from setka.core.locking import lock_rows_by_id
 
 
 def lock_members(member_ids: Iterable[UUID]) -> dict[UUID, Member]:
@@ -15,7 +15,7 @@ def lock_members(member_ids: Iterable[UUID]) -> dict[UUID, Member]:
     Every change to a member's data happens under this lock, so no service publishes that event itself.
     """
     requested_ids = set(member_ids)
-    members = {member.id: member for member in lock_rows(Member.objects.filter(id__in=requested_ids))}
+    members = lock_rows_by_id(Member, requested_ids)
     if members.keys() != requested_ids:
         raise NotFoundError
     for member_id in members:

@@ -33,7 +33,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
             body = {"code": exception.default_code, "message": str(exception.detail)}
             return Response(body, status=exception.status_code)
         case OperationalError():
-            logger.error("Database lock timeout or connection failure", exc_info=exception)
+            # Without the stack, because every request gets here during an outage.
+            logger.error("Database lock timeout or connection failure: %s", type(exception.__cause__).__name__)
             return _build_response(errors.ServerBusyError())
     return None
 

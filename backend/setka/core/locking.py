@@ -10,6 +10,7 @@ A lock that is not granted within the connection's lock_timeout raises Operation
 """
 
 from typing import TypeVar
+from uuid import UUID
 
 from django.db.models import Model, QuerySet
 
@@ -19,3 +20,9 @@ ModelT = TypeVar("ModelT", bound=Model)
 def lock_rows(queryset: QuerySet[ModelT]) -> list[ModelT]:
     # FOR NO KEY UPDATE does not block foreign-key checks, which would otherwise take locks out of order.
     return list(queryset.select_for_update(no_key=True, of=("self",)).order_by("id"))
+
+
+def lock_rows_by_id(model: type[ModelT], ids: set[UUID]) -> dict[UUID, ModelT]:
+    """Take the same locks as lock_rows. Every write runs this query, and compiling it costs more than executing it."""
+    sql = f"SELECT * FROM {model._meta.db_table} WHERE id = ANY(%s) ORDER BY id FOR NO KEY UPDATE"
+    return {row.pk: row for row in model._default_manager.raw(sql, [list(ids)])}

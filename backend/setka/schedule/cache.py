@@ -19,6 +19,7 @@ from setka.schedule.selectors import list_sessions
 from setka.schedule.serializers import serialize_session
 
 ROW_HASH = Func("id", "version", function="uuid_hash_extended", output_field=BigIntegerField())
+CHUNK_SIZE = 300
 
 
 class RenderedRow(NamedTuple):
@@ -34,7 +35,6 @@ class RenderedRow(NamedTuple):
 class RenderedSchedule:
     fingerprint: int
     etag: str
-    body: bytes
     gzip_body: bytes
 
 
@@ -59,7 +59,7 @@ def _refresh_rows(sessions: QuerySet[TrainingSession], *, cached_rows: list[Rend
     rows = {row.session_id: row for row in cached_rows if row.row_hash in current_hashes}
 
     # A session that changes between the two queries is in the second result, and replaces its cached row.
-    for session in hashed_sessions.exclude(row_hash__in=[row.row_hash for row in rows.values()]):
+    for session in hashed_sessions.exclude(row_hash__in=[row.row_hash for row in rows.values()]).iterator(CHUNK_SIZE):
         body = CamelCaseJSONRenderer().render(serialize_session(session))
         rows[session.id.int] = RenderedRow(session.starts_at.timestamp(), session.id.int, session.row_hash, body)
     return sorted(rows.values())
@@ -71,6 +71,5 @@ def _join_rows(rows: list[RenderedRow]) -> RenderedSchedule:
         # The fingerprint comes from the rendered rows, so a concurrent write cannot make it differ from the body.
         fingerprint=sum(row.row_hash for row in rows),
         etag=f'W/"{hashlib.sha256(body).hexdigest()}"',
-        body=body,
         gzip_body=gzip.compress(body, compresslevel=6),
     )

@@ -51,10 +51,14 @@ def save_session_details(session: TrainingSession) -> None:
         raise
 
 
-def save_session(session: TrainingSession) -> None:
+def save_session_counters(session: TrainingSession) -> None:
+    save_session(session, update_fields=["booked_count", "waitlist_count", "version"])
+
+
+def save_session(session: TrainingSession, *, update_fields: list[str] | None = None) -> None:
     """Save a new or locked session. Every write goes through here, or the cached schedule would be stale."""
     session.version += 1
-    session.save()
+    session.save(update_fields=update_fields)
     publish_event(PUBLIC_GROUP, {"type": "session_changed", "session": serialize_session(session)})
 
 

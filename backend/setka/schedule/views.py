@@ -1,3 +1,5 @@
+import gzip
+
 from django.http import HttpResponse
 from django.http.response import HttpResponseBase
 from django.utils.cache import get_conditional_response, patch_vary_headers
@@ -45,7 +47,7 @@ class SessionListView(PublicView):
         if "gzip" in request.META.get("HTTP_ACCEPT_ENCODING", ""):
             response = HttpResponse(schedule.gzip_body, headers=headers | {"Content-Encoding": "gzip"})
         else:
-            response = HttpResponse(schedule.body, headers=headers)
+            response = HttpResponse(gzip.decompress(schedule.gzip_body), headers=headers)
         patch_vary_headers(response, ["Accept-Encoding"])
         return get_conditional_response(request, etag=schedule.etag, response=response) or response
 

@@ -2,18 +2,23 @@ from dataclasses import dataclass
 from typing import TypeVar, cast
 from uuid import UUID
 
+from django.db import DEFAULT_DB_ALIAS
 from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
-from setka.accounts.models import TokenGrant, User
+from setka.accounts.models import Member, TokenGrant, User
 from setka.core.after_commit import get_member_group, send_group_message
 from setka.core.errors import NotAuthenticatedError
 
 GRANT_CLAIM = "grant_id"
-# Built once, because every request of a member runs it.
-MEMBER_USERS = User.objects.filter(is_active=True, member__isnull=False).select_related("member")
+# Every request of a member runs this query, and compiling it from a QuerySet costs more than executing it.
+GRANT_MEMBER_SQL = """
+    SELECT * FROM accounts_member WHERE user_id = (
+        SELECT id FROM accounts_user WHERE is_active AND id = (SELECT user_id FROM accounts_tokengrant WHERE id = %s)
+    )
+"""
 
 TokenT = TypeVar("TokenT", bound=Token)
 
@@ -40,10 +45,12 @@ def refresh_tokens(*, refresh_token: str) -> TokenPair:
 
 def get_token_user(token: Token) -> User:
     """Return the user, with the member loaded, unless the token's grant has been revoked."""
-    try:
-        return MEMBER_USERS.get(token_grants=token[GRANT_CLAIM])
-    except User.DoesNotExist as error:
-        raise NotAuthenticatedError from error
+    member = next(iter(Member.objects.raw(GRANT_MEMBER_SQL, [token[GRANT_CLAIM]])), None)
+    if member is None:
+        raise NotAuthenticatedError
+    # The user's other fields are deferred.
+    member.user = User.from_db(DEFAULT_DB_ALIAS, ["id"], [member.user_id])
+    return member.user
 
 
 def revoke_refresh_token(*, refresh_token: str) -> None:

@@ -15,19 +15,19 @@ from setka.passes.eligibility import select_default_pass
 from setka.passes.errors import PassNotEligibleError
 from setka.passes.services.lifecycle import debit_pass
 from setka.schedule.models import TrainingSession
-from setka.schedule.services import save_session
+from setka.schedule.services import save_session_counters
 
 
 def allocate_capacity(*, session: TrainingSession, member: Member) -> None:
     """Count a new booking or reservation. It replaces the member's earlier reservation and waitlist entry."""
     _add_occupant(session, member)
-    save_session(session)
+    save_session_counters(session)
 
 
 def release_capacity(session: TrainingSession) -> None:
     session.booked_count -= 1
     offer_capacity_to_waitlist(session)
-    save_session(session)
+    save_session_counters(session)
 
 
 def offer_capacity_to_waitlist(session: TrainingSession) -> None:

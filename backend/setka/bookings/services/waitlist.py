@@ -11,7 +11,7 @@ from setka.bookings.services.capacity import remove_from_waitlist
 from setka.bookings.validators import validate_booking_open, validate_member_available
 from setka.passes.eligibility import select_default_pass
 from setka.schedule.locking import lock_session
-from setka.schedule.services import save_session
+from setka.schedule.services import save_session_counters
 
 
 @transaction.atomic
@@ -31,7 +31,7 @@ def join_waitlist(*, member_id: UUID, session_id: UUID) -> WaitlistEntry:
     _, is_created = session.waitlist_entries.get_or_create(member=member, defaults={"sequence_number": session.version})
     if is_created:
         session.waitlist_count += 1
-        save_session(session)
+        save_session_counters(session)
     return list_waitlist_entries(member_id).get(session=session)
 
 
@@ -43,4 +43,4 @@ def leave_waitlist(*, member_id: UUID, entry_id: UUID) -> None:
     member = lock_member(get_object_or_404(entry).member_id)
 
     remove_from_waitlist(session=session, member=member)
-    save_session(session)
+    save_session_counters(session)
