@@ -1,5 +1,8 @@
 """gunicorn --config python:config.gunicorn. WEB_CONCURRENCY sets the number of workers."""
 
+import gc
+from importlib import import_module
+
 wsgi_app = "config.wsgi:application"
 # Workers share the imported code, and an invalid setting stops the master process at start-up.
 preload_app = True
@@ -14,3 +17,12 @@ logconfig_dict = {
     # The proxy writes the access log.
     "loggers": {"gunicorn.error": {"level": "INFO", "propagate": True}, "gunicorn.access": {"level": "WARNING"}},
 }
+
+
+def when_ready(server: object) -> None:
+    """Import the views before the workers fork, and exclude the imported objects from garbage collection."""
+    import_module("config.urls")
+    gc.collect()
+    gc.freeze()
+    # Resets the count of long-lived objects. With the old count, full collections would be too rare to bound memory.
+    gc.collect()
