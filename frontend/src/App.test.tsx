@@ -72,3 +72,26 @@ test('a link that arrives while the app runs opens its screen', async () => {
 
   expect(screen.getByText('A former setter.')).toBeVisible();
 });
+
+test.each(['sessions/missing', 'sessions/schedule', 'passes/past', 'news/missing', 'coaches/missing'])(
+  'a link to /%s says that there is nothing',
+  async (path) => {
+    new MockApi();
+    await renderSignedInApp();
+
+    await runAction(() => emitUrl(`setka://${path}`));
+
+    expect(screen.getByText(t('errors.notFoundTitle'))).toBeVisible();
+  },
+);
+
+test.each(['payment-return?orderId=order-1', 'unknown', 'sessions/%E0'])(
+  'a launch from /%s opens Schedule',
+  async (path) => {
+    new MockApi();
+
+    await renderSignedInApp({ path });
+
+    expect(screen.getByRole('heading', { name: 'Schedule' })).toBeVisible();
+  },
+);
