@@ -13,7 +13,7 @@ import { useRefreshControl } from '../../components/useRefresh';
 import { formatDayHeading } from '../../format/dates';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { buildListItems, type ListItem } from './listItems';
+import { buildListItems, selectVisibleDate, type ListItem } from './listItems';
 import { getSessionPhase } from './rules';
 import { SessionCard } from './SessionCard';
 
@@ -57,10 +57,9 @@ export function SessionList({
 
   function reportVisibleDate({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }): void {
     const visibleItems = viewableItems.flatMap(({ index }) => items[index ?? -1] ?? []);
-    // The last days cannot scroll to the top, so a requested day stays selected while its heading is in view.
-    const item = visibleItems.find(({ key }) => key === requestedDate.current) ?? visibleItems[0];
-    if (item !== undefined) {
-      onVisibleDateChange?.(item.date);
+    const date = selectVisibleDate(items, visibleItems, requestedDate.current);
+    if (date !== undefined) {
+      onVisibleDateChange?.(date);
     }
   }
 

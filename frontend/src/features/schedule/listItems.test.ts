@@ -1,5 +1,5 @@
 import { buildSession, NOW } from '../../../jest/builders';
-import { buildListItems } from './listItems';
+import { buildListItems, selectVisibleDate } from './listItems';
 
 const sessions = [
   buildSession({ id: 'finished', startsInHours: -1.5 }),
@@ -21,4 +21,16 @@ test('finished sessions are listed on request', () => {
   const keys = buildListItems(sessions, NOW, { areFinishedShown: true }).map(({ key }) => key);
 
   expect(keys).toEqual(['2027-01-11', 'finished', 'started', '2027-01-12', 'midnight']);
+});
+
+describe('after a tap on 12 January', () => {
+  const items = buildListItems(sessions, NOW, { areFinishedShown: true });
+
+  test('that day stays selected at the end of the list, although it is not at the top', () => {
+    expect(selectVisibleDate(items, items.slice(2), '2027-01-12')).toBe('2027-01-12');
+  });
+
+  test('scrolling back selects the day at the top', () => {
+    expect(selectVisibleDate(items, items.slice(1, -1), '2027-01-12')).toBe('2027-01-11');
+  });
 });

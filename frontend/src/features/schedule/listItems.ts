@@ -27,3 +27,13 @@ export function buildListItems(
     ];
   });
 }
+
+/** Returns the day at the top of the list. The last days cannot scroll there, so at its end `requestedDate` wins. */
+export function selectVisibleDate(
+  items: ListItem[],
+  visibleItems: ListItem[],
+  requestedDate: string | undefined,
+): string | undefined {
+  const isAtEnd = visibleItems.at(-1) === items.at(-1);
+  return isAtEnd && visibleItems.some(({ key }) => key === requestedDate) ? requestedDate : visibleItems[0]?.date;
+}
