@@ -22,7 +22,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches only the local network, where a development build finds its server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -48,7 +52,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 140, backgroundColor: NAVY }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY, defaultChannel: 'default' }],
-    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    ['expo-localization', { supportedLocales: ['en', 'ru'], supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-calendar',
