@@ -9,7 +9,7 @@ export const API_URL = 'https://api.school.test';
 /** As a route, it matches every request. */
 export const ALL_ROUTES = '*';
 
-export interface MockRequest {
+interface MockRequest {
   /** The method and the path, such as 'GET /passes'. */
   route: string;
   query: Record<string, unknown>;
@@ -41,7 +41,7 @@ export class MockApi {
   data: ServerData;
   /** The only tokens that the server accepts. */
   credentials = CREDENTIALS;
-  private readonly gates = new Map<string, Promise<void>>();
+  private readonly delays = new Map<string, Promise<void>>();
   private readonly handlers = new Map<string, Handler>([
     ['POST /auth/login', () => [200, this.credentials]],
     ['POST /auth/refresh', () => [200, this.credentials]],
@@ -72,14 +72,14 @@ export class MockApi {
 
   /** Responses are computed on arrival, and delivered when the returned function is called. */
   delayResponses(route: string): () => void {
-    let openGate: () => void;
-    this.gates.set(route, new Promise((resolve) => (openGate = resolve)));
-    return () => openGate();
+    let resolveDelay: () => void;
+    this.delays.set(route, new Promise((resolve) => (resolveDelay = resolve)));
+    return () => resolveDelay();
   }
 
   /** Later responses are delivered at once, and overtake the delayed ones. */
   stopDelaying(route: string): void {
-    this.gates.delete(route);
+    this.delays.delete(route);
   }
 
   expireAccessToken(): void {
@@ -101,9 +101,9 @@ export class MockApi {
     const route = `${method?.toUpperCase()} ${url}`;
     const request = { route, query: { ...params }, body: data && JSON.parse(data), headers: { ...headers }, timeout };
     this.requests.push(request);
-    const gate = this.gates.get(ALL_ROUTES) ?? this.gates.get(route);
+    const delay = this.delays.get(ALL_ROUTES) ?? this.delays.get(route);
     const response = await (this.handlers.get(ALL_ROUTES)?.(request) ?? this.buildResponse(request));
-    await gate;
+    await delay;
     return response;
   }
 

@@ -35,7 +35,7 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-export type AppNavigation = NativeStackNavigationProp<StackParams>;
+type AppNavigation = NativeStackNavigationProp<StackParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

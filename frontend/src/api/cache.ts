@@ -15,7 +15,7 @@ import { queryKeys } from './queryKeys';
 const CACHE_NAME = 'cache.v1';
 const CACHE_MAX_AGE_MS = 30 * millisecondsInDay;
 
-export interface AccountCache {
+interface AccountCache {
   queryClient: QueryClient;
   /** Stops persisting, and removes the stored data. */
   destroy: () => Promise<void>;

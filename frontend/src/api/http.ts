@@ -12,7 +12,7 @@ import { getLanguage } from '../i18n';
 import { useIsOffline } from './connectivity';
 import { convertToApiError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpOptions {
   apiUrl: string;

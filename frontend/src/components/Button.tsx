@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, tones, useTheme, type ColorName } from '../theme';
+import { maxFontScales, radii, sizes, spacing, tones, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -70,7 +70,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 16 : 19} color={foreground} />}
-      <Text variant={isCompact ? compactTextVariant : 'subheading'} color={foreground} align="center">
+      <Text
+        variant={isCompact ? compactTextVariant : 'subheading'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.button}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, maxFontScales, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -18,7 +18,7 @@ export function Chip({ label, isSelected = false, leading, trailingIcon, ...prop
   return (
     <Touchable aria-label={label} hitSlop={5} style={[styles.chip, isSelected && styles.selected]} {...props}>
       {leading}
-      <Text variant="control" color={color}>
+      <Text variant="control" color={color} maxFontSizeMultiplier={maxFontScales.button}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

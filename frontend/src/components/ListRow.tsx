@@ -6,9 +6,12 @@ import { Icon } from './Icon';
 import { SplitRow, Stack } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Dims and strikes out the title of something that was cancelled. */
+  isStruckOut?: boolean;
   subtitle?: string;
   leading?: ReactNode;
   /** A pill or an amount. It moves below the text when the row is narrow. */
@@ -24,6 +27,7 @@ interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  isStruckOut = false,
   subtitle,
   leading,
   accessory,
@@ -34,12 +38,28 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const endControl = trailing ?? (onPress && !accessory && <Icon name="chevron-right" />);
+  const style = [styles.row, !isNarrow && styles.horizontal];
   const content = (
     <>
-      {leading}
-      <SplitRow isFlexible>
+      {isNarrow ? (
+        <SplitRow>
+          {leading}
+          {endControl}
+        </SplitRow>
+      ) : (
+        leading
+      )}
+      <SplitRow isFlexible={!isNarrow}>
         <Stack gap="xxs" style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text
+            variant="bodyStrong"
+            color={isStruckOut ? 'textSecondary' : 'text'}
+            style={isStruckOut && styles.struckOut}
+          >
+            {title}
+          </Text>
           {Boolean(subtitle) && (
             <Text variant="caption" color="textSecondary">
               {subtitle}
@@ -49,27 +69,23 @@ export function ListRow({
         </Stack>
         {accessory}
       </SplitRow>
-      {trailing ?? (onPress && !accessory && <Icon name="chevron-right" />)}
+      {!isNarrow && endControl}
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable onPress={onPress} style={style} {...accessibilityProps}>
       {content}
     </Touchable>
   ) : (
-    <View accessible={!trailing} style={styles.row} {...accessibilityProps}>
+    <View accessible={!trailing} style={style} {...accessibilityProps}>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingVertical: 11,
-  },
+  row: { gap: spacing.sm, minHeight: sizes.touchTarget, paddingVertical: 11 },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flexGrow: 1, flexShrink: 1 },
+  struckOut: { textDecorationLine: 'line-through' },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, tones, useTheme, type Tone } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { maxFontScales, radii, spacing, tones, useTheme, type Tone } from '../theme';
+import { LineIcon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,9 +13,16 @@ export interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  maxFontScale?: number;
 }
 
-export function Notice({ text, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
+export function Notice({
+  text,
+  tone = 'neutral',
+  icon,
+  action,
+  maxFontScale = maxFontScales.body,
+}: NoticeProps): ReactNode {
   const { foreground, background } = tones[tone];
   const isError = tone === 'danger';
   useAnnouncement(isError ? text : undefined);
@@ -25,13 +32,18 @@ export function Notice({ text, tone = 'neutral', icon, action }: NoticeProps): R
       role={isError ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: useTheme().colors[background] }]}
     >
-      <Icon name={icon ?? (isError ? 'alert-circle' : 'info')} size={18} color={foreground} />
-      <Text variant="notice" color={foreground} style={styles.text}>
+      <LineIcon
+        maxFontScale={maxFontScale}
+        name={icon ?? (isError ? 'alert-circle' : 'info')}
+        size={18}
+        color={foreground}
+      />
+      <Text variant="notice" color={foreground} maxFontSizeMultiplier={maxFontScale} style={styles.text}>
         {text}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} hitSlop={spacing.lg}>
-          <Text variant="label" color={foreground} style={styles.action}>
+          <Text variant="label" color={foreground} maxFontSizeMultiplier={maxFontScale} style={styles.action}>
             {action.label}
           </Text>
         </Touchable>

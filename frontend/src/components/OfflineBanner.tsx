@@ -8,6 +8,7 @@ import { useSchoolClock } from '../api/school';
 import { formatDate } from '../format/dates';
 import { convertToSchoolTime, getDatePart, getTimePart } from '../format/schoolTime';
 import { t } from '../i18n';
+import { maxFontScales } from '../theme';
 import { Notice } from './Notice';
 import { useRefresh } from './useRefresh';
 
@@ -32,11 +33,12 @@ export function OfflineBanner({ query, style }: { query: QueryState<unknown>; st
   return (
     <View style={style}>
       {isOffline ? (
-        <Notice tone="warning" icon="wifi-off" text={t('offline.banner', { age })} />
+        <Notice tone="warning" icon="wifi-off" maxFontScale={maxFontScales.fixed} text={t('offline.banner', { age })} />
       ) : (
         <Notice
           tone="warning"
           icon="alert-triangle"
+          maxFontScale={maxFontScales.fixed}
           text={t('offline.refreshFailed', { age })}
           action={{ label: t('common.retry'), onPress: refresh }}
         />

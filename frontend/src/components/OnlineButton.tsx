@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../api/connectivity';
+import { maxFontScales } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 export function OfflineExplanation({ text }: { text: string }): ReactNode {
   return (
     useIsOffline() && (
-      <Text variant="notice" color="warning" align="center">
+      <Text variant="notice" color="warning" align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
         {text}
       </Text>
     )

@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function SectionHeading({ title, detail }: { title: string; detail?: string }): ReactNode {
   return (
     <SplitRow align="baseline" style={styles.heading}>
-      <Text variant="subheading" role="heading">
+      <Text variant="subheading" role="heading" maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
       {detail !== undefined && (

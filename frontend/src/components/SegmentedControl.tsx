@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { playHaptic } from '../services/haptics';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, maxFontScales, radii, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// iOS has no trait for the 'tab' role. VoiceOver announces the children of a 'tabbar' as tabs.
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
@@ -19,7 +25,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <View {...TAB_LIST_PROPS} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -38,7 +44,7 @@ export function SegmentedControl<Value extends string>({
               variant="control"
               color={isSelected ? 'text' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScales.fixed}
             >
               {option.label}
             </Text>

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { t } from '../i18n';
 import { createStylesHook, radii, spacing } from '../theme';
 
 const ANIMATION_DURATION_MS = 250;
+const TOP_MARGIN = spacing.xl;
 
 /** A sheet stays open during a write, so that its result is always seen. */
 function useIsDismissible(): boolean {
@@ -23,7 +24,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       disappearsOnIndex={-1}
       opacity={0.55}
       pressBehavior={useIsDismissible() ? 'close' : 'none'}
-      accessibilityLabel={t('common.close')}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       accessibilityHint={t('common.close')}
       style={[props.style, useStyles().backdrop]}
     />
@@ -85,13 +88,20 @@ export function Sheet<Value>({ value, onClose, children }: SheetProps<Value>): R
       aria-label={t('common.dialog')}
     >
       <GestureHandlerRootView>
+        {/* A screen reader taps the centre of a control, and a tall sheet covers the centre of the backdrop. */}
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={requestClose}
+          style={[styles.closeArea, { top }]}
+        />
         <BottomSheet
           ref={sheetRef}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose={isDismissible}
-          topInset={top + spacing.xl}
+          topInset={top + TOP_MARGIN}
           animationConfigs={{ duration: ANIMATION_DURATION_MS }}
           backdropComponent={Backdrop}
           backgroundComponent={null}
@@ -110,6 +120,7 @@ export function Sheet<Value>({ value, onClose, children }: SheetProps<Value>): R
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
+  closeArea: { position: 'absolute', left: 0, right: 0, zIndex: 1, height: TOP_MARGIN },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
   handle: {
     alignSelf: 'center',

@@ -30,7 +30,7 @@ function TextPlaceholder(): ReactNode {
   );
 }
 
-export type SkeletonShape = 'rows' | 'cards';
+type SkeletonShape = 'rows' | 'cards';
 
 export function Skeleton({
   shape = 'rows',

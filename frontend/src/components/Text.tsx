@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '../theme';
+import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
 // Large type grows less than body text, as it does in the system's own text styles.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -9,42 +9,23 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.6,
   figure: 1.6,
-  tab: 1.1,
 };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
-  /** Gives every digit the same width, for times and amounts. */
-  isTabular?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  isTabular = false,
-  style,
-  ...props
-}: TextProps): ReactNode {
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[
-        styles.text,
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        isTabular && styles.tabular,
-        style,
-      ]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScales.body}
+      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
-  tabular: { fontVariant: ['tabular-nums'], letterSpacing: -0.6 },
-});
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

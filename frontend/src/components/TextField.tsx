@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { t } from '../i18n';
-import { createStylesHook, fonts, radii, sizes, spacing, useTheme } from '../theme';
+import { createStylesHook, fonts, maxFontScales, radii, sizes, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -75,7 +75,7 @@ export function TextField<Values extends FieldValues>({
           secureTextEntry={secureTextEntry && !isRevealed}
           autoCorrect={false}
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.body}
           placeholderTextColor={colors.inputBorder}
           cursorColor={colors.action}
           style={[styles.input, style]}

@@ -14,7 +14,7 @@ import { Skeleton } from '../components/Skeleton';
 import { ValueRow } from '../components/ValueRow';
 import { usePassBookings, useUpcomingBookings } from '../features/bookings/api';
 import { PassHistory } from '../features/bookings/PassHistory';
-import { canCancelBooking } from '../features/bookings/rules';
+import { listBookedPassIds } from '../features/bookings/rules';
 import { usePasses } from '../features/passes/api';
 import { PassCancellation } from '../features/passes/PassCancellation';
 import { PassCard } from '../features/passes/PassCard';
@@ -41,9 +41,7 @@ function PassTerms({ pass }: { pass: Pass }): ReactNode {
 function PassAction({ pass, onCancel }: { pass: Pass; onCancel: () => void }): ReactNode {
   const { now, today } = useSchoolClock();
   const isPayable = useIsOrderPayable(pass.orderId);
-  const hasFutureBooking = useUpcomingBookings().data?.some(
-    (booking) => booking.passId === pass.id && canCancelBooking(booking, now),
-  );
+  const hasFutureBooking = listBookedPassIds(useUpcomingBookings().data ?? [], now).includes(pass.id);
 
   if (pass.status === 'pending_payment') {
     return isPayable ? (

@@ -9,7 +9,7 @@ import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
 import { SignInInvitation } from '../features/auth/SignInInvitation';
 import { useUpcomingBookings } from '../features/bookings/api';
-import { canCancelBooking } from '../features/bookings/rules';
+import { listBookedPassIds } from '../features/bookings/rules';
 import { usePasses } from '../features/passes/api';
 import { PassList } from '../features/passes/PassList';
 import { countRemainingSessions } from '../features/passes/rules';
@@ -33,12 +33,7 @@ export function PassesScreen(): ReactNode {
   return (
     <Screen header={header} query={query}>
       <QueryBoundary query={query} skeleton={<Skeleton shape="cards" />}>
-        {({ passes, bookings }) => (
-          <PassList
-            passes={passes}
-            bookedPassIds={bookings.filter((booking) => canCancelBooking(booking, now)).map(({ passId }) => passId)}
-          />
-        )}
+        {({ passes, bookings }) => <PassList passes={passes} bookedPassIds={listBookedPassIds(bookings, now)} />}
       </QueryBoundary>
     </Screen>
   );

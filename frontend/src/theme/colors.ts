@@ -1,4 +1,4 @@
-export const brandColors = { navy: '#12294F', yellow: '#FFC93C' } as const;
+const brandColors = { navy: '#12294F', yellow: '#FFC93C' } as const;
 
 const sharedColors = {
   onHeader: '#FFFFFF',

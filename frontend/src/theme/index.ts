@@ -3,16 +3,16 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export { tones, type ColorName, type Tone } from './colors';
-export { fontAssets, fonts, typography, type TextVariant } from './typography';
+export { fontAssets, fonts, maxFontScales, typography, type TextVariant } from './typography';
 
-export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { field: 12, button: 14, card: 16, pass: 20, sheet: 24, round: 999 } as const;
 export const sizes = { control: 52, touchTarget: 48 } as const;
 
 export type Spacing = keyof typeof spacing;
-export type Gradient = readonly [string, string];
+type Gradient = readonly [string, string];
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   headerGradient: Gradient;

@@ -31,4 +31,7 @@ export const typography = {
   overline: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 16, letterSpacing: 1.2, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
+/** Text that is fixed above or below the content grows less, so that it leaves space for what scrolls. */
+export const maxFontScales = { body: 2, button: 1.6, fixed: 1.3 } as const;
+
 export type TextVariant = keyof typeof typography;

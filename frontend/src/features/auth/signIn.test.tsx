@@ -155,14 +155,22 @@ describe('an expired access token', () => {
 describe('signing out', () => {
   const FIRST_MEMBER_DATA = /member-1|access-1|refresh-1|anna|pass-1|Regular|booking-1/i;
 
-  test('revokes the refresh token and closes the socket', async () => {
+  test('revokes the refresh token', async () => {
     const api = new MockApi();
+    await renderSignedInApp({ path: 'profile' });
+
+    await confirmSignOut();
+
+    expect(api.listRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
+  });
+
+  test('closes the socket', async () => {
+    new MockApi();
     await renderSignedInApp({ path: 'profile' });
     const socket = FakeWebSocket.getLatest();
 
     await confirmSignOut();
 
-    expect(api.listRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
     expect(socket.isClosed).toBe(true);
   });
 

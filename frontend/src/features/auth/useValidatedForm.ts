@@ -12,7 +12,7 @@ const FIELDS_BY_ERROR_CODE: Partial<Record<string, string>> = {
   invalid_code: 'code',
 };
 
-export interface ValidatedForm<Values extends FieldValues> extends UseFormReturn<Values> {
+interface ValidatedForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => void;
   /** The state of the submission. `error` is set only if it belongs to no field. */
   submission: { isPending: boolean; error: Error | null };

@@ -16,6 +16,7 @@ export function BookingRow({ booking, showsCharge = false }: { booking: Booking;
       detail={isLive && showsCharge ? describeCharge(booking) : undefined}
       note={isLive ? undefined : describeCharge(booking)}
       badge={describeBookingStatus(booking)}
+      isStruckOut={!isLive}
       onPress={openSession}
     />
   );

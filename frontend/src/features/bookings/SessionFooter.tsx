@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { formatDeadline, formatTimeRange } from '../../format/dates';
 import { formatPrice } from '../../format/money';
 import { t } from '../../i18n';
+import { maxFontScales } from '../../theme';
 import { listEligiblePasses } from '../passes/rules';
 import { ContinuePaymentButton } from '../payments/ContinuePaymentButton';
 import { findOverlappingBooking, getSessionAction } from './rules';
@@ -23,7 +24,7 @@ interface SessionFooterProps {
 
 function FooterCaption({ text }: { text: string }): ReactNode {
   return (
-    <Text variant="caption" color="textSecondary" align="center">
+    <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
       {text}
     </Text>
   );
@@ -41,10 +42,10 @@ function BookFooter({ detail: { session, context }, onOpenSheet }: SessionFooter
       )}
       {!overlappingBooking && !isOffline && (
         <SplitRow accessible>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScales.fixed}>
             {pass ? t('passes.named', { name: pass.name }) : t('payment.singleVisit')}
           </Text>
-          <Text variant="label">
+          <Text variant="label" maxFontSizeMultiplier={maxFontScales.fixed}>
             {pass ? t('passes.balance', { remaining: pass.sessionsRemaining }) : formatPrice(session.singlePrice)}
           </Text>
         </SplitRow>

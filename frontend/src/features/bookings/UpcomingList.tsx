@@ -1,59 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { useIsOffline } from '../../api/connectivity';
 import type { Booking, WaitlistEntry } from '../../api/types';
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Row, Stack } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { formatDateTime } from '../../format/dates';
-import { joinPhrase } from '../../format/text';
 import { t } from '../../i18n';
 import { useOpenTab } from '../../routes';
 import { useNow } from '../../services/clock';
-import { sizes, spacing } from '../../theme';
-import { useSessionReferences } from '../schedule/directory';
 import { compareStartTimes } from '../schedule/rules';
 import { SessionRow } from '../schedule/SessionRow';
 import { useOpenSession } from '../schedule/useOpenSession';
 import { BookingRow } from './BookingRow';
+import { CancellableRow } from './CancellableRow';
 import { describeWaitlistEntry } from './descriptions';
 import { NextBookingCard } from './NextBookingCard';
 import { canCancelBooking, isBookingLive, selectUnfinished } from './rules';
 
-type CancelHandler = (booking: Booking) => void;
-
-function CancellableRow({ booking, onCancel }: { booking: Booking; onCancel: CancelHandler }): ReactNode {
-  const { session } = booking;
-  const { coach } = useSessionReferences(session);
-  const openSession = useOpenSession();
-  const isOffline = useIsOffline();
-  return (
-    <Row gap="sm">
-      <Stack isFlexible>
-        <SessionRow session={session} detail={coach.name} trailing={false} onPress={openSession} />
-      </Stack>
-      <Touchable
-        aria-label={joinPhrase(t('bookings.cancel'), formatDateTime(session.startsAt))}
-        disabled={isOffline}
-        hitSlop={spacing.sm}
-        onPress={() => onCancel(booking)}
-        style={styles.cancelButton}
-      >
-        <Text variant="label" color={isOffline ? 'textSecondary' : 'danger'} maxFontSizeMultiplier={1.3}>
-          {t('bookings.cancel')}
-        </Text>
-      </Touchable>
-    </Row>
-  );
-}
-
 interface UpcomingListProps {
   bookings: Booking[];
   waitlistEntries: WaitlistEntry[];
-  onCancel: CancelHandler;
+  onCancel: (booking: Booking) => void;
 }
 
 export function UpcomingList({ bookings, waitlistEntries, onCancel }: UpcomingListProps): ReactNode {
@@ -79,7 +45,7 @@ export function UpcomingList({ bookings, waitlistEntries, onCancel }: UpcomingLi
       return <SessionRow session={item.session} badge={describeWaitlistEntry(item)} onPress={openSession} />;
     }
     return canCancelBooking(item, now) ? (
-      <CancellableRow booking={item} onCancel={onCancel} />
+      <CancellableRow session={item.session} onCancel={() => onCancel(item)} />
     ) : (
       <BookingRow booking={item} />
     );
@@ -94,8 +60,12 @@ export function UpcomingList({ bookings, waitlistEntries, onCancel }: UpcomingLi
         .map((item) => (
           <ListCard key={item.id}>{renderRow(item)}</ListCard>
         ))}
+      <Button
+        variant={nextBooking ? 'secondary' : 'primary'}
+        icon="search"
+        label={t('bookings.findSession')}
+        onPress={openSchedule}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ cancelButton: { minHeight: sizes.touchTarget, justifyContent: 'center' } });

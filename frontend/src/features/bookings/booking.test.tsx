@@ -61,6 +61,16 @@ describe('booking', () => {
     expect(api.listRequests('POST /bookings')).toMatchObject([{ body: { passId: 'pass-2' } }]);
   });
 
+  test('Book is disabled, with the reason, while another booking overlaps the session', async () => {
+    const otherBooking = buildBooking({ session: buildSession({ id: 'session-2', startsInHours: 32 }) });
+    new MockApi({ passes: [buildPass()], bookings: [otherBooking] });
+
+    await renderSignedInApp({ path });
+
+    expect(getButton('Book')).toBeDisabled();
+    expect(screen.getByText(t('booking.overlap', { time: '20:00 – 21:30' }))).toBeVisible();
+  });
+
   test('a double tap sends one request', async () => {
     const api = new MockApi({ passes: [buildPass()] });
     api.setWrite('POST /bookings', [201, booking], changes);
@@ -131,6 +141,17 @@ describe('booking', () => {
 
     expect(screen.getByText(t('errors.timeout'))).toBeVisible();
     expect(getButton(t('common.retry'))).toBeEnabled();
+  });
+
+  test('a screen reader closes the sheet with its Close button', async () => {
+    new MockApi({ passes: [buildPass()] });
+    await renderSignedInApp({ path });
+    await pressButton('Book');
+
+    await runAction(() => fireEvent.press(screen.getByRole('button', { name: t('common.close') })));
+    await finishSheetAnimation();
+
+    expect(querySheet()).toBeNull();
   });
 
   test('the back button closes the sheet and leaves the screen open', async () => {

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { isPastDeadline } from '../schedule/rules';
 import { isBookingLive } from './rules';
 
-export type PaymentSource = 'pass' | 'singleVisit';
+type PaymentSource = 'pass' | 'singleVisit';
 
 const STATUS_STYLES: Record<Booking['status'], Omit<PillProps, 'label'>> = {
   booked: { tone: 'success', icon: 'check' },

@@ -22,6 +22,16 @@ describe('the waitlist', () => {
     expect(screen.getByText(t('waitlist.positionTitle', { position: '2nd' }))).toBeVisible();
   });
 
+  test('without a pass offers to buy one, and no single visit', async () => {
+    new MockApi({ ...data, passes: [] });
+    await renderSignedInApp({ path });
+
+    await pressButton(t('waitlist.join'));
+
+    expect(getButton('Buy pass')).toBeEnabled();
+    expect(screen.queryByText('Pay single visit')).toBeNull();
+  });
+
   test('is left although the response is lost', async () => {
     const api = new MockApi({ ...data, waitlistEntries: [entry] });
     api.setWrite('DELETE /waitlist-entries/entry-1', failInTransport, { waitlistEntries: [] });
@@ -93,6 +103,23 @@ describe('My Sessions', () => {
         endsAt: '2027-01-12T20:30:00+03:00',
       },
     ]);
+  });
+
+  test('leads to Schedule when only a cancelled booking is listed', async () => {
+    new MockApi({ bookings: [buildBooking({ status: 'cancelled_by_member', isCharged: false })] });
+    await renderSignedInApp({ path: 'my-sessions' });
+
+    await pressButton(t('bookings.findSession'));
+
+    expect(screen.getByRole('heading', { name: 'Schedule' })).toBeVisible();
+  });
+
+  test('strikes out a cancelled booking', async () => {
+    new MockApi({ bookings: [buildBooking({ status: 'cancelled_by_member', isCharged: false })] });
+
+    await renderSignedInApp({ path: 'my-sessions' });
+
+    expect(screen.getByText('19:00 · Beginner')).toHaveStyle({ textDecorationLine: 'line-through' });
   });
 
   test.each([

@@ -22,6 +22,11 @@ export function canCancelBooking(booking: Booking, now: number): boolean {
   return isBookingLive(booking) && getSessionPhase(booking.session, now) === 'upcoming';
 }
 
+/** Returns the ids of the passes that have a future booking. */
+export function listBookedPassIds(bookings: Booking[], now: number): string[] {
+  return bookings.filter((booking) => canCancelBooking(booking, now)).flatMap(({ passId }) => passId ?? []);
+}
+
 export function canRescheduleBooking(booking: Booking, now: number): boolean {
   return canCancelBooking(booking, now) && !isPastDeadline(booking, now);
 }
@@ -53,7 +58,7 @@ export interface BookingContext {
   openOrders: Order[];
 }
 
-export type SessionAction =
+type SessionAction =
   | { type: 'cancelled' | 'started' | 'finished' | 'closed' | 'full' | 'book' }
   | { type: 'cancelBooking'; booking: Booking }
   | { type: 'continuePayment'; order: Order };

@@ -9,7 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
 import { useOpenTab } from '../../routes';
 import { useSessionBadges } from '../bookings/useSessionBadges';
-import { describeAvailability, getSessionPhase, selectScheduleWindow } from '../schedule/rules';
+import { describeAvailability } from '../schedule/descriptions';
+import { getSessionPhase, selectScheduleWindow } from '../schedule/rules';
 import { SessionRow } from '../schedule/SessionRow';
 import { useOpenSession } from '../schedule/useOpenSession';
 

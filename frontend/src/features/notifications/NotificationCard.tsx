@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { Row, SplitRow, Stack } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { formatRelativeDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
@@ -30,11 +31,12 @@ const KIND_ICONS: Partial<Record<Notification['kind'], { icon: IconName; tone: T
 export function NotificationCard({ notification, isNew }: { notification: Notification; isNew: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const { today } = useSchoolClock();
+  const isNarrow = useIsNarrow();
   return (
     <TouchableCard onPress={() => navigation.dispatch(getTargetAction(notification))}>
       <Row align="flex-start">
         {/* The bell stands for a kind that a newer server has added. */}
-        <IconTile icon="bell" {...KIND_ICONS[notification.kind]} />
+        {!isNarrow && <IconTile icon="bell" {...KIND_ICONS[notification.kind]} />}
         <Stack gap="xs" isFlexible>
           <SplitRow>
             <Text variant="bodyStrong">{notification.title}</Text>

@@ -126,13 +126,21 @@ describe('the notification list', () => {
     expect(getButton(`${t('notifications.title')}, ${t('notifications.unread')}`)).toBeVisible();
   });
 
-  test('reports its notifications as read, and keeps their marks during the visit', async () => {
+  test('reports its notifications as read', async () => {
     const api = new MockApi({ notifications: [unreadNotification] });
     api.setWrite('POST /notifications/read', [204], { notifications: [buildNotification()] });
 
     await renderSignedInApp({ path: 'notifications' });
 
     expect(api.listRequests('POST /notifications/read')).toMatchObject([{ body: { latestId: 'notification-1' } }]);
+  });
+
+  test('keeps the marks of new notifications during the visit', async () => {
+    const api = new MockApi({ notifications: [unreadNotification] });
+    api.setWrite('POST /notifications/read', [204], { notifications: [buildNotification()] });
+
+    await renderSignedInApp({ path: 'notifications' });
+
     expect(screen.getByText(t('notifications.new'))).toBeVisible();
   });
 });

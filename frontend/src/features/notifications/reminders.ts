@@ -19,7 +19,7 @@ const LAST_SESSION_DELAY_MS = millisecondsInMinute;
 const MAX_REMINDER_COUNT = 60;
 
 /** The trigger time of each pass's "1 session left" reminder, by pass id. */
-export type LastSessionTimes = Record<string, number>;
+type LastSessionTimes = Record<string, number>;
 
 /** A time that has passed is kept, so that the reminder fires once for a pass even if its balance returns to 1. */
 export function updateLastSessionTimes(times: LastSessionTimes, passes: Pass[], now: number): LastSessionTimes {

@@ -11,23 +11,31 @@ import { Touchable } from '../../components/Touchable';
 import { joinPhrase } from '../../format/text';
 import { t } from '../../i18n';
 import { createStylesHook, radii } from '../../theme';
-import { countRemainingDays, EXPIRY_WARNING_DAYS, formatPassStatus, formatValidity, getPassStatus } from './rules';
+import { formatPassStatus, formatValidity } from './descriptions';
+import { countRemainingDays, EXPIRY_WARNING_DAYS, getPassStatus } from './rules';
 
 const MAX_SEGMENT_COUNT = 16;
 
-function BalanceBar({ pass: { sessionsRemaining, sessionsTotal } }: { pass: Pass }): ReactNode {
+function BalanceBar({
+  pass: { sessionsRemaining, sessionsTotal },
+  isActive,
+}: {
+  pass: Pass;
+  isActive: boolean;
+}): ReactNode {
   const styles = useStyles();
+  const fillStyle = isActive ? styles.activeFill : styles.inactiveFill;
   if (sessionsTotal > MAX_SEGMENT_COUNT) {
     return (
       <View style={styles.track}>
-        <View style={[styles.track, styles.filled, { width: `${(100 * sessionsRemaining) / sessionsTotal}%` }]} />
+        <View style={[styles.track, fillStyle, { width: `${(100 * sessionsRemaining) / sessionsTotal}%` }]} />
       </View>
     );
   }
   return (
     <Row gap="xs">
       {Array.from({ length: sessionsTotal }, (_, index) => (
-        <View key={index} style={[styles.track, styles.segment, index < sessionsRemaining && styles.filled]} />
+        <View key={index} style={[styles.track, styles.segment, index < sessionsRemaining && fillStyle]} />
       ))}
     </Row>
   );
@@ -37,10 +45,11 @@ export function PassCard({ pass, onPress }: { pass: Pass; onPress?: () => void }
   const styles = useStyles();
   const { today } = useSchoolClock();
   const isActive = getPassStatus(pass, today) === 'active';
+  const isUnpaid = pass.status === 'pending_payment';
   const status = formatPassStatus(pass, today);
   const remainingDays = countRemainingDays(pass, today);
   const balanceSuffix = t('passes.balanceSuffix', { count: pass.sessionsTotal });
-  const validity = pass.status === 'pending_payment' ? t('passes.startsOnPayment') : formatValidity(pass);
+  const validity = isUnpaid ? t('passes.startsOnPayment') : formatValidity(pass);
   const label = joinPhrase(pass.name, `${pass.sessionsRemaining} ${balanceSuffix}`, validity, status);
 
   const card = (
@@ -49,7 +58,7 @@ export function PassCard({ pass, onPress }: { pass: Pass; onPress?: () => void }
         <Text variant="subheading" color="onHeader">
           {pass.name}
         </Text>
-        <Pill label={status} tone="header" />
+        <Pill label={status} tone={isUnpaid ? 'warning' : 'header'} />
       </SplitRow>
       <Row gap="sm" align="baseline">
         <Text variant="display" color="onHeader" style={styles.balance}>
@@ -57,7 +66,7 @@ export function PassCard({ pass, onPress }: { pass: Pass; onPress?: () => void }
         </Text>
         <Text color="onHeaderSecondary">{balanceSuffix}</Text>
       </Row>
-      <BalanceBar pass={pass} />
+      <BalanceBar pass={pass} isActive={isActive} />
       <SplitRow>
         <Text variant="caption" color="onHeaderSecondary">
           {validity}
@@ -86,5 +95,6 @@ const useStyles = createStylesHook((colors) => ({
   balance: { flexShrink: 0 },
   track: { height: 8, borderRadius: radii.round, backgroundColor: colors.headerTint },
   segment: { flex: 1 },
-  filled: { backgroundColor: colors.accent },
+  activeFill: { backgroundColor: colors.accent },
+  inactiveFill: { backgroundColor: colors.onHeaderMuted },
 }));

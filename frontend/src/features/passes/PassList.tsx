@@ -12,10 +12,11 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { joinDetails } from '../../format/text';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
+import { formatPassStatus, formatValidity } from './descriptions';
 import { PassCard } from './PassCard';
-import { formatPassStatus, formatValidity, partitionPasses } from './rules';
+import { partitionPasses } from './rules';
 
-export function PassList({ passes, bookedPassIds }: { passes: Pass[]; bookedPassIds: (string | null)[] }): ReactNode {
+export function PassList({ passes, bookedPassIds }: { passes: Pass[]; bookedPassIds: string[] }): ReactNode {
   const navigation = useAppNavigation();
   const { today } = useSchoolClock();
   const { current, earlier } = partitionPasses(passes, bookedPassIds, today);

@@ -1,7 +1,5 @@
 import type { Pass, PassProduct, Session } from '../../api/types';
-import { formatDate } from '../../format/dates';
 import { countDaysBetween, getDatePart, shiftDate } from '../../format/schoolTime';
-import { t } from '../../i18n';
 
 export const EXPIRY_WARNING_DAYS = 7;
 const RECENT_EXPIRY_DAYS = 7;
@@ -9,8 +7,8 @@ const RECENT_EXPIRY_DAYS = 7;
 type PassStatus = Pass['status'];
 type PassTerms = Pick<Pass, 'validFrom' | 'validUntil' | 'levelIds'>;
 
-export type TermsMismatch = 'startsLater' | 'endsEarlier' | 'otherLevel';
-export type IneligibilityReason = Exclude<PassStatus, 'active'> | TermsMismatch;
+type TermsMismatch = 'startsLater' | 'endsEarlier' | 'otherLevel';
+type IneligibilityReason = Exclude<PassStatus, 'active'> | TermsMismatch;
 
 /** A cached pass may have expired since it was fetched. */
 export function getPassStatus({ status, validUntil }: Pass, today: string): PassStatus {
@@ -68,7 +66,7 @@ export function listIneligiblePasses(
 /** An exhausted pass stays current while it has a future booking. */
 export function partitionPasses(
   passes: Pass[],
-  bookedPassIds: (string | null)[],
+  bookedPassIds: string[],
   today: string,
 ): { current: Pass[]; earlier: Pass[] } {
   function isCurrent(pass: Pass): boolean {
@@ -92,12 +90,4 @@ export function countRemainingSessions(passes: Pass[], today: string): number {
 /** Includes today and the last day. */
 export function countRemainingDays({ validUntil }: Pass, today: string): number {
   return countDaysBetween(today, validUntil) + 1;
-}
-
-export function formatPassStatus(pass: Pass, today: string): string {
-  return t(`passes.status.${getPassStatus(pass, today)}`);
-}
-
-export function formatValidity({ validFrom, validUntil }: Pass): string {
-  return `${formatDate(validFrom, 'short')}\u00A0– ${formatDate(validUntil, 'short')}`;
 }

@@ -10,6 +10,7 @@ import { showToast } from '../../components/Toast';
 import { formatPrice } from '../../format/money';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../routes';
+import { maxFontScales } from '../../theme';
 import { useOrderCreation, type OrderItem } from './api';
 
 interface PayButtonProps {
@@ -35,7 +36,7 @@ export function PayButton({ item, displayedAmount, returnSessionId }: PayButtonP
     <>
       <Row gap="sm" style={styles.securityNote}>
         <Icon name="lock" size={13} />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScales.fixed}>
           {t('payment.secure')}
         </Text>
       </Row>

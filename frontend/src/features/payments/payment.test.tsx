@@ -100,6 +100,16 @@ describe('after the return from the payment page', () => {
     expect(getButton(t('payment.continue'))).toBeEnabled();
   });
 
+  test('Continue payment disappears when the order can no longer be paid', async () => {
+    createApi(buildOrder({ payableUntil: '2027-01-11T12:02:00+03:00' }));
+    await startPassPayment();
+    expect(getButton(t('payment.continue'))).toBeEnabled();
+
+    await advanceTime(120_000);
+
+    expect(screen.queryByText(t('payment.continue'))).toBeNull();
+  });
+
   test.each(['failed', 'refunded'] as const)('a %s order shows its result and ends the polling', async (status) => {
     const api = createApi();
     await startPassPayment();

@@ -10,6 +10,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { formatPhone } from '../../format/text';
 import { t } from '../../i18n';
 import { getNameOptions, getPhoneOptions } from '../auth/fieldOptions';
@@ -25,6 +26,7 @@ interface ProfileFormProps {
 
 export function ProfileForm({ member: { name, phone, email }, onLeaveBlocked }: ProfileFormProps): ReactNode {
   const update = useProfileUpdate();
+  const isNarrow = useIsNarrow();
   const { control, formState, reset, setFocus, submission, submit } = useValidatedForm({
     schema: profileSchema,
     defaultValues: { name, phone: formatPhone(phone) },
@@ -45,7 +47,7 @@ export function ProfileForm({ member: { name, phone, email }, onLeaveBlocked }: 
     <Card>
       <Stack gap="lg">
         <Row>
-          <Avatar name={name} size={52} />
+          {!isNarrow && <Avatar name={name} size={52} />}
           <Stack gap="xxs" isFlexible accessible>
             <Text variant="bodyStrong">{email}</Text>
             <Text variant="caption" color="textSecondary">

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '../../components/Text';
@@ -13,6 +13,8 @@ import { createStylesHook, radii, spacing, type ColorName } from '../../theme';
 const DAY_WIDTH = 48;
 const DAY_GAP = 6;
 const MAX_FONT_SCALE = 1.4;
+// iOS has no trait for the 'tab' role, so VoiceOver would read a day as plain text.
+const DAY_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const DAY_COLORS = {
   selected: { weekday: 'onAccent', day: 'onAccent' },
@@ -31,7 +33,7 @@ function DayButton({ date, state, isBooked, onPress }: DayProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      role="tab"
+      role={DAY_ROLE}
       aria-label={joinPhrase(
         formatDate(date, 'longWithWeekday'),
         isBooked && t('schedule.hasBooking'),

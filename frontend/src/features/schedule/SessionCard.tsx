@@ -1,26 +1,29 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Session } from '../../api/types';
 import { TouchableCard } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { LineIcon, type IconName } from '../../components/Icon';
 import { Row, SplitRow, Stack } from '../../components/layout';
 import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { formatTimeRange } from '../../format/dates';
 import { getTimePart } from '../../format/schoolTime';
 import { joinPhrase } from '../../format/text';
 import { createStylesHook, spacing } from '../../theme';
+import { describeAvailability } from './descriptions';
 import { useSessionReferences } from './directory';
 import { LevelBars } from './LevelBars';
-import { describeAvailability, type SessionPhase } from './rules';
+import type { SessionPhase } from './rules';
+
+// Fits the widest time, so that the cards line up. Onest's tabular figures leave a gap after each 1.
+const TIME_WIDTH = 52;
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row gap="sm" align="flex-start">
-      <View style={useStyles().detailIcon}>
-        <Icon name={icon} size={15} />
-      </View>
+      <LineIcon name={icon} size={15} />
       <Text variant="caption" color="textSecondary">
         {text}
       </Text>
@@ -41,6 +44,8 @@ export const SessionCard = memo(function SessionCard({ session, phase, badge, on
   const styles = useStyles();
   const { hall, level, coach } = useSessionReferences(session);
   const availability = describeAvailability(session, phase);
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isDimmed = phase !== 'upcoming';
   const color = isDimmed ? 'textSecondary' : 'text';
 
@@ -55,13 +60,17 @@ export const SessionCard = memo(function SessionCard({ session, phase, badge, on
         badge?.label,
       )}
       onPress={() => onPress(session)}
-      style={[styles.card, isDimmed && styles.dimmed]}
+      style={[!isNarrow && styles.horizontal, isDimmed && styles.dimmed]}
     >
-      <View style={styles.times}>
-        <Text variant="figure" color={color} isTabular style={phase === 'cancelled' && styles.struckOut}>
+      <View style={isNarrow ? styles.timeLine : styles.timeColumn}>
+        <Text
+          variant="figure"
+          color={color}
+          style={[{ minWidth: TIME_WIDTH * fontScale }, phase === 'cancelled' && styles.struckOut]}
+        >
           {getTimePart(session.startsAt)}
         </Text>
-        <Text variant="caption" color="textSecondary" isTabular>
+        <Text variant="caption" color="textSecondary">
           {getTimePart(session.endsAt)}
         </Text>
       </View>
@@ -86,10 +95,10 @@ export const SessionCard = memo(function SessionCard({ session, phase, badge, on
 });
 
 const useStyles = createStylesHook((colors) => ({
-  card: { flexDirection: 'row', gap: spacing.md },
+  horizontal: { flexDirection: 'row', gap: spacing.md },
   dimmed: { backgroundColor: colors.background },
-  times: { gap: spacing.xxs, paddingRight: spacing.md, borderRightWidth: 1, borderColor: colors.border },
+  timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  timeColumn: { gap: spacing.xxs, paddingRight: spacing.md, borderRightWidth: 1, borderColor: colors.border },
   titleRow: { marginBottom: 5 },
-  detailIcon: { paddingTop: 1.5 },
   struckOut: { textDecorationLine: 'line-through' },
 }));

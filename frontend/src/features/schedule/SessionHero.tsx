@@ -10,8 +10,9 @@ import { joinDetails } from '../../format/text';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { CourtDiagram } from './CourtDiagram';
+import { describeAvailability } from './descriptions';
 import { useSessionReferences } from './directory';
-import { describeAvailability, getDurationMinutes, getSessionPhase } from './rules';
+import { getDurationMinutes, getSessionPhase } from './rules';
 
 export function SessionHero({ session, isBooked }: { session: Session; isBooked: boolean }): ReactNode {
   const { level } = useSessionReferences(session);

@@ -17,12 +17,21 @@ interface SessionRowProps {
   /** A line of its own below the hall's name. */
   note?: string;
   badge?: PillProps;
+  isStruckOut?: boolean;
   trailing?: ReactNode;
   onPress?: (session: Session) => void;
 }
 
 /** A session with its date, for lists that are not grouped by day. */
-export function SessionRow({ session, detail, note, badge, trailing, onPress }: SessionRowProps): ReactNode {
+export function SessionRow({
+  session,
+  detail,
+  note,
+  badge,
+  isStruckOut,
+  trailing,
+  onPress,
+}: SessionRowProps): ReactNode {
   const { hall, level } = useSessionReferences(session);
   const time = getTimePart(session.startsAt);
   return (
@@ -39,6 +48,7 @@ export function SessionRow({ session, detail, note, badge, trailing, onPress }: 
       role={onPress ? 'button' : 'group'}
       leading={<DateTile date={session.startsAt} />}
       title={joinDetails(time, level.name)}
+      isStruckOut={isStruckOut}
       subtitle={joinDetails(hall.name, detail)}
       accessory={badge && <Pill {...badge} />}
       trailing={trailing}

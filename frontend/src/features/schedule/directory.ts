@@ -14,7 +14,7 @@ export interface Directory {
   coaches: Coach[];
 }
 
-export interface SessionReferences {
+interface SessionReferences {
   hall: Hall;
   level: Level;
   coach: Coach;

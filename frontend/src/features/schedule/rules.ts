@@ -1,12 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Session } from '../../api/types';
-import type { PillProps } from '../../components/Pill';
 import { getDatePart, shiftDate } from '../../format/schoolTime';
-import { t } from '../../i18n';
 
 export const SCHEDULE_DAY_COUNT = 14;
-const LOW_CAPACITY_THRESHOLD = 3;
 
 export type SessionPhase = 'upcoming' | 'started' | 'finished' | 'cancelled';
 
@@ -63,18 +60,4 @@ export function getSessionPhase({ status, startsAt, endsAt }: Session, now: numb
 /** Cancelling is still free exactly at the deadline. */
 export function isPastDeadline({ cancellationDeadline }: { cancellationDeadline: string }, now: number): boolean {
   return now > Date.parse(cancellationDeadline);
-}
-
-export function describeAvailability(session: Session, phase: SessionPhase): PillProps {
-  if (phase !== 'upcoming') {
-    return { label: t(`session.${phase}`), tone: phase === 'cancelled' ? 'danger' : 'neutral' };
-  }
-  const remainingCapacity = getRemainingCapacity(session);
-  if (remainingCapacity === 0) {
-    return { label: t('session.full'), tone: 'danger' };
-  }
-  return {
-    label: t('session.availability', { remainingCapacity, capacity: session.capacity }),
-    tone: remainingCapacity <= LOW_CAPACITY_THRESHOLD ? 'warning' : 'neutral',
-  };
 }

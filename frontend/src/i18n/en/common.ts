@@ -26,7 +26,7 @@ export const common = {
     unexpected: 'Something went wrong. Please try again.',
     timeout: 'The server is taking too long to answer.',
     offline: 'The connection was lost.',
-    loadTitle: 'This did not load',
+    loadTitle: 'Could not load this',
     notFoundTitle: 'Nothing here',
     notFoundText: 'It may have been removed, or the link is out of date.',
     crashTitle: 'That ball went out',

@@ -31,7 +31,7 @@ export const passes = {
     ineligible: {
       pending_payment: 'Not paid for yet',
       exhausted: 'No sessions left',
-      expired: 'Has expired',
+      expired: 'No longer valid',
       startsLater: 'Starts after this session',
       endsEarlier: 'Ends before this session',
       otherLevel: 'Not for this session’s level',

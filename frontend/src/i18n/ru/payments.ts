@@ -14,7 +14,7 @@ export const payments = {
     paid: 'Оплачено',
     unpaid: 'Не оплачено',
     total: 'Итого',
-    reservation: 'На время оплаты придержим место на {{minutes}} минут.',
+    reservation: 'Придержим место на {{minutes}} мин, пока вы оплачиваете.',
     reservedUntil: 'Место за вами до {{deadline}}.',
     secure: 'Оплата на защищённой странице школы',
     pay: 'Оплатить {{amount}}',

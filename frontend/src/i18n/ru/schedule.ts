@@ -27,7 +27,7 @@ export const schedule = {
     availability: 'Свободно {{remainingCapacity}} из {{capacity}}',
     full: 'Мест нет',
     closed: 'Запись закрыта',
-    closedExplanation: 'Запись закрывается за {{minutes}} минут до начала.',
+    closedExplanation: 'Запись закрывается за {{minutes}} мин до начала.',
     started: 'Уже идёт',
     finished: 'Завершилась',
     cancelled: 'Отменена школой',
