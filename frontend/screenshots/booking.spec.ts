@@ -89,3 +89,19 @@ test('late cancellation and unavailable sessions', async ({ app, server, t, capt
   await app.tapButton(t('common.back'));
   await captureScreen('schedule-unavailable');
 });
+
+test('finished sessions', async ({ app, server, t, captureScreen }) => {
+  // The phone's clock is set to the evening, so that the day has finished sessions whenever this runs.
+  const date = addHoursToNow(48).slice(0, 10);
+  for (const time of ['10:00', '12:00', '18:00', '20:00']) {
+    await server.createRow('session', { startsAt: `${date}T${time}:00+03:00`, bookedCount: 8 });
+  }
+  await app.page.clock.install({ time: `${date}T18:30:00+03:00` });
+  await app.openAsGuest();
+  await app.getButton(t('schedule.showFinished', { count: 2 })).waitFor();
+  await captureScreen('schedule-evening');
+  await app.tapButton(t('schedule.showFinished', { count: 2 }));
+  await captureScreen('schedule-finished');
+  await app.tapButton(/^10:00/);
+  await captureScreen('session-finished');
+});

@@ -66,3 +66,35 @@ test('checkout', async ({ app, server, t, captureScreen }) => {
   await app.getButton(t('payment.viewPasses')).waitFor();
   await captureScreen('payment-success');
 });
+
+test('unpaid and used-up passes', async ({ app, server, t, captureScreen }) => {
+  const member = await server.createMember();
+  const memberPass = await server.createRow('pass', { member, sessionsRemaining: 0 });
+  await server.createRow('booking', { member, memberPass });
+  const product = await server.createRow('product', { name: 'Season' });
+  await server.callApi(member, 'POST', '/orders', { kind: 'pass', refId: product.id });
+  await app.openAsMember(member, '/passes');
+  await app.getButton(t('passes.buy')).waitFor();
+  await captureScreen('passes-unpaid-and-used-up');
+  await app.tapButton(/^Season, /);
+  await app.getButton(t('payment.continue')).waitFor();
+  await captureScreen('pass-unpaid');
+  await app.tapButton(t('common.back'));
+  await app.tapButton(new RegExp(`${t('passes.status.exhausted')}$`));
+  await captureScreen('pass-used-up');
+});
+
+test('refunded payment', async ({ app, server, t, captureScreen }) => {
+  const member = await server.createMember();
+  const session = await server.createRow('session');
+  await app.openAsMember(member, `/sessions/${session.id}`);
+  await app.tapButton(t('booking.book'));
+  await app.tapSheetButton(t('booking.paySingleVisit'));
+  const paymentPage = await app.openBrowserPage(/₽$/);
+  // Booking with a pass releases the reservation, so the payment that follows is refunded.
+  const pass = await server.createRow('pass', { member });
+  await server.callApi(member, 'POST', '/bookings', { sessionId: session.id, passId: pass.id });
+  await paymentPage.locator('[value=pay]').click();
+  await app.getText(t('payment.result.refunded.single_visit')).waitFor();
+  await captureScreen('payment-refunded');
+});

@@ -102,3 +102,45 @@ test('long names and large amounts', async ({ app, server, t, captureScreen }) =
     await captureScreen(`long-${name}`);
   }
 });
+
+test('failed video', async ({ app, server, t, captureScreen }) => {
+  const material = await server.createRow('material', {
+    title: 'The float serve',
+    kind: 'video',
+    url: `${API_URL}/missing.mp4`,
+  });
+  await app.openAsGuest(`/materials/${material.id}`);
+  await app.getText(t('materials.videoFailedTitle')).waitFor();
+  await captureScreen('material-video-failed');
+});
+
+test('failed refresh', async ({ app, server, t, captureScreen }) => {
+  await server.createRow('session', { hall__name: 'Taganka' });
+  await app.openAsGuest();
+  await app.waitUntilCached('Taganka', '"schedule"');
+  await server.injectFault({ method: 'GET', path: '/sessions', status: 500, count: 1000 });
+  await app.page.reload();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('schedule-refresh-failed');
+});
+
+test('expired sign-in', async ({ app, server, t, captureScreen }) => {
+  await server.injectFault({ method: 'GET', path: '/passes', status: 401 });
+  await server.injectFault({ method: 'POST', path: '/auth/refresh', status: 401 });
+  await app.openAsMember(await server.createMember());
+  await app.getText(t('auth.expired')).waitFor();
+  await captureScreen('sign-in-expired');
+});
+
+test.describe('in another time zone', () => {
+  test.use({ timezoneId: 'Asia/Novosibirsk' });
+
+  test('school time', async ({ app, server, captureScreen }) => {
+    await server.createRow('session', { hall__name: 'Taganka' });
+    await app.openAsGuest();
+    await app.getButton(/Taganka/).waitFor();
+    await captureScreen('schedule-time-zone');
+    await app.tapButton(/Taganka/);
+    await captureScreen('session-time-zone');
+  });
+});
