@@ -42,6 +42,8 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "django.contrib.sessions",
     "django.contrib.staticfiles",
+    # Deletes a replaced or deleted upload, which would otherwise stay reachable at its URL. It must be last.
+    "django_cleanup.apps.CleanupConfig",
 ]
 
 MIDDLEWARE = [
