@@ -7,7 +7,7 @@ export const content = {
     contact: 'Связаться со школой',
     call: 'Позвонить',
     write: 'Написать письмо',
-    privacyPolicy: 'Конфиденциальность',
+    privacyPolicy: 'Политика обработки данных',
   },
   news: {
     title: 'Новости',
