@@ -4,8 +4,7 @@ import { playHaptic } from '../services/haptics';
 import { useAccount } from './account';
 import type { ApiClient } from './client';
 import { hasErrorCode, isResponseLost } from './errors';
-import { refreshQueries } from './invalidation';
-import { queryKeys } from './queryKeys';
+import { refreshMemberAndSessions } from './invalidation';
 
 export type Mutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
 
@@ -37,10 +36,7 @@ export function useMemberMutation<Result, Variables = void>({
     },
     async onSettled(_result, error) {
       if (!isResponseLost(error)) {
-        await Promise.all([
-          refreshQueries(queryClient, queryKeys.member),
-          refreshQueries(queryClient, queryKeys.sessions),
-        ]);
+        await refreshMemberAndSessions(queryClient);
       }
       playHaptic(error === null ? 'success' : 'warning');
     },

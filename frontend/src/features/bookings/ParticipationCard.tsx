@@ -12,7 +12,7 @@ import { joinDetails } from '../../format/text';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { spacing } from '../../theme';
-import { usePasses } from '../passes/api';
+import { usePass } from '../passes/api';
 import { BookingShortcuts } from './BookingShortcuts';
 import { describeBookingStatus, describeCharge, formatPosition } from './descriptions';
 import { canCancelBooking, isBookingLive, isWaitlistAutoBooking } from './rules';
@@ -20,7 +20,7 @@ import type { SessionDetail } from './useSessionDetail';
 
 function BookingCard({ booking }: { booking: Booking }): ReactNode {
   const now = useNow();
-  const pass = usePasses().data?.find(({ id }) => id === booking.passId);
+  const pass = usePass(booking.passId);
   const { label, tone } = describeBookingStatus(booking);
   const payment = pass
     ? joinDetails(t('passes.named', { name: pass.name }), t('passes.balance', { remaining: pass.sessionsRemaining }))

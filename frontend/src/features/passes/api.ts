@@ -11,6 +11,10 @@ export function usePasses(): QueryState<Pass[]> {
   return useMemberList(queryKeys.passes, (api) => api.get('/passes'));
 }
 
+export function usePass(passId: string | null): Pass | undefined {
+  return usePasses().data?.find(({ id }) => id === passId);
+}
+
 export function useProducts(): QueryState<PassProduct[]> {
   const api = useApi();
   return useQuery({ queryKey: queryKeys.products, queryFn: () => api.get('/pass-products'), staleTime: 0 });

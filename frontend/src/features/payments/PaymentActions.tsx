@@ -7,7 +7,7 @@ import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { useAppNavigation, useOpenTab } from '../../routes';
 import { useNow } from '../../services/clock';
-import { usePasses } from '../passes/api';
+import { usePass } from '../passes/api';
 import { findTermsMismatch } from '../passes/rules';
 import { useScheduledSession } from '../schedule/api';
 import { isOrderPayable, type PaymentResult } from './rules';
@@ -21,7 +21,7 @@ function PaidPassActions({ order, returnSessionId }: OrderProps): ReactNode {
   const navigation = useAppNavigation();
   const openSchedule = useOpenTab('Schedule');
   const openPasses = useOpenTab('Passes');
-  const pass = usePasses().data?.find(({ id }) => id === order.passId);
+  const pass = usePass(order.passId);
   const session = useScheduledSession(returnSessionId);
   return (
     <>

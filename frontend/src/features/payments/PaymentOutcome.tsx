@@ -15,7 +15,7 @@ import { formatPrice } from '../../format/money';
 import { t } from '../../i18n';
 import { playHaptic } from '../../services/haptics';
 import { radii, useTheme, type Tone } from '../../theme';
-import { usePasses } from '../passes/api';
+import { usePass } from '../passes/api';
 import { PassCard } from '../passes/PassCard';
 import { useScheduledSession } from '../schedule/api';
 import { SessionRow } from '../schedule/SessionRow';
@@ -43,7 +43,7 @@ function ResultIcon({ result }: { result: PaymentResult }): ReactNode {
 
 export function PaymentOutcome({ order, result }: { order: Order; result: PaymentResult }): ReactNode {
   const { now, today } = useSchoolClock();
-  const pass = usePasses().data?.find(({ id }) => id === order.passId);
+  const pass = usePass(order.passId);
   const session = useScheduledSession(order.refId);
   const title = t(`payment.result.${result}.title`);
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAccount, useIsSignedIn } from '../../api/account';
-import { refreshQueries } from '../../api/invalidation';
+import { refreshMemberAndSessions } from '../../api/invalidation';
 import { useMemberMutation, type Mutation } from '../../api/mutations';
 import { usePagedQuery, type PagedQueryState } from '../../api/pagination';
 import { useMemberList } from '../../api/queries';
@@ -41,8 +41,7 @@ export function useOrder(orderId: string, { isPolling }: { isPolling: boolean })
   const status = query.data?.status;
   useEffect(() => {
     if (status !== undefined && status !== 'pending') {
-      void refreshQueries(queryClient, queryKeys.member);
-      void refreshQueries(queryClient, queryKeys.sessions);
+      void refreshMemberAndSessions(queryClient);
     }
   }, [queryClient, status]);
 
