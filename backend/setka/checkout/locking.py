@@ -1,7 +1,7 @@
 from setka.accounts.locking import lock_member
 from setka.billing.models import Order, OrderKind
 from setka.bookings.locking import lock_member_and_waitlist
-from setka.core.locking import lock_rows
+from setka.core.locking import lock_rows_by_id
 from setka.schedule.models import TrainingSession
 
 
@@ -13,7 +13,7 @@ def lock_order(order: Order) -> TrainingSession | None:
     session = None
     if order.kind == OrderKind.SINGLE_VISIT:
         # ref_id is not a foreign key, so nothing protects the session once the reservation has been released.
-        session = next(iter(lock_rows(TrainingSession.objects.filter(id=order.ref_id))), None)
+        session = lock_rows_by_id(TrainingSession, {order.ref_id}).get(order.ref_id)
     if session is None:
         member = lock_member(order.member_id)
     else:

@@ -10,7 +10,7 @@ from django.utils import timezone
 from setka.accounts.models import Member
 from setka.core.after_commit import ALL_MEMBERS_GROUP, enqueue_task, get_member_group, publish_event
 from setka.core.errors import NotAuthenticatedError
-from setka.core.locking import lock_rows
+from setka.core.locking import lock_rows_by_id
 from setka.notifications.models import (
     Delivery,
     DeliveryChannel,
@@ -114,7 +114,7 @@ def register_device(
     try:
         with transaction.atomic():
             # lock_member would make the app refetch, although nothing that it shows has changed.
-            lock_rows(Member.objects.filter(id=member_id))
+            lock_rows_by_id(Member, {member_id})
             Device.objects.filter(grant_id=grant_id).exclude(token=token).delete()
             Device.objects.bulk_create(
                 [Device(grant_id=grant_id, token=token, platform=platform, notify_news=notify_news)],
