@@ -76,22 +76,14 @@
       <div class="stack is-loose">
         <section class="panel">
           <header><h2>{% translate "Upcoming bookings" %}</h2></header>
-          {% for booking in upcoming_bookings %}
-            {% include "backoffice/includes/booking_row.html" %}
-          {% empty %}
-            <p class="item secondary">{% translate "No bookings" %}</p>
-          {% endfor %}
+          {% include "backoffice/includes/booking_list.html" with bookings=upcoming_bookings %}
         </section>
         <section class="panel">
           <header>
             <h2>{% translate "Past bookings" %}</h2>
             <a class="link" href="{% url 'admin:bookings_booking_changelist' %}?member={{ member.id }}">{% translate "All bookings" %}</a>
           </header>
-          {% for booking in past_bookings %}
-            {% include "backoffice/includes/booking_row.html" %}
-          {% empty %}
-            <p class="item secondary">{% translate "No bookings" %}</p>
-          {% endfor %}
+          {% include "backoffice/includes/booking_list.html" with bookings=past_bookings %}
         </section>
       </div>
     </div>

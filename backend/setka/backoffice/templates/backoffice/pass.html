@@ -46,11 +46,7 @@
 
     <section class="panel">
       <header><h2>{% translate "Bookings" %}</h2></header>
-      {% for booking in bookings %}
-        {% include "backoffice/includes/booking_row.html" %}
-      {% empty %}
-        <p class="item secondary">{% translate "No bookings" %}</p>
-      {% endfor %}
+      {% include "backoffice/includes/booking_list.html" %}
     </section>
   </div>
 {% endblock %}
